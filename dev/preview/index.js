@@ -1,0 +1,21 @@
+import { registerRootComponent } from 'expo';
+
+import App from '../../App';
+import * as files from './standIns/files';
+import * as secureStore from './standIns/secureStore';
+import WebView from './standIns/WebView';
+
+// Browser tests set previewApiUrl, so one export serves a server on any port.
+const apiUrl = window.previewApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
+
+const nativeModules = {
+  WebView,
+  files,
+  secureStore,
+};
+
+function PreviewApp() {
+  return <App apiUrl={apiUrl} nativeModules={nativeModules} />;
+}
+
+registerRootComponent(PreviewApp);

@@ -1,0 +1,22 @@
+export const accountKeys = {
+  agent: () => ['agent'],
+  payoutAccount: () => ['agent', 'payoutAccount'],
+  platformSettings: () => ['platformSettings'],
+  sessions: () => ['sessions'],
+  trainingModules: () => ['trainingModules'],
+};
+
+/** Data that only an active agent may hold. The common prefix erases all of it on suspension. */
+export const partnerKeys = {
+  all: () => ['partner'],
+
+  assignments: () => ['partner', 'assignments'],
+
+  notifications: () => ['partner', 'notifications'],
+
+  payouts: () => ['partner', 'payouts'],
+
+  properties: () => ['partner', 'properties'],
+
+  visits: () => ['partner', 'visits'],
+};

@@ -1,0 +1,14 @@
+import { apiClient, fetchAllPages } from './apiClient';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['Assignment'][]>} */
+export function fetchAssignments() {
+  return fetchAllPages('/assignments');
+}
+
+/** @returns {Promise<Schemas['Assignment']>} */
+export async function createAssignment(propertyId) {
+  const { data } = await apiClient.post('/assignments', { propertyId });
+  return data;
+}

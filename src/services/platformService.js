@@ -1,0 +1,9 @@
+import { apiClient } from './apiClient';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['PlatformSettings']>} */
+export async function fetchPlatformSettings() {
+  const { data } = await apiClient.get('/platform-settings');
+  return data;
+}
