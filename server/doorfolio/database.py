@@ -1,0 +1,62 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from functools import cache
+from typing import Annotated
+
+import asyncpg
+from fastapi import Depends
+from sqlalchemy import exc
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+
+from doorfolio.config import get_database_settings
+from doorfolio.errors import DatabaseUnavailableError
+
+
+async def connect_to_database() -> "asyncpg.Connection[asyncpg.Record]":
+    """Open a connection. asyncpg parses DATABASE_URL itself, so libpq options such as sslmode apply."""
+    settings = get_database_settings()
+    try:
+        return await asyncpg.connect(settings.database_url, timeout=settings.database_timeout_seconds)
+    except (OSError, asyncpg.PostgresError) as error:
+        raise DatabaseUnavailableError(f"database connection failed: {type(error).__name__}") from error
+
+
+@cache
+def get_engine() -> AsyncEngine:
+    # pool_pre_ping would add three round trips to every request. Without it, the first statement on a
+    # dropped connection fails with 503 and SQLAlchemy replaces every connection in the pool.
+    settings = get_database_settings()
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=connect_to_database,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=settings.database_timeout_seconds,
+        hide_parameters=True,
+    )
+
+
+@asynccontextmanager
+async def open_db_session() -> AsyncIterator[AsyncSession]:
+    """Yield a session that commits when the block ends and rolls back when it raises."""
+    try:
+        async with AsyncSession(get_engine(), expire_on_commit=False) as db_session:
+            yield db_session
+            await db_session.commit()
+    except exc.TimeoutError as error:
+        raise DatabaseUnavailableError("timed out waiting for a pooled database connection") from error
+    except ConnectionError as error:
+        raise DatabaseUnavailableError("database connection was reset") from error
+    except exc.DBAPIError as error:
+        if error.connection_invalidated:
+            raise DatabaseUnavailableError("database connection was closed") from error
+        raise
+
+
+async def provide_db_session() -> AsyncIterator[AsyncSession]:
+    async with open_db_session() as db_session:
+        yield db_session
+
+
+# scope="function" commits before the response is sent, so a failed commit is never reported as 2xx.
+DbSession = Annotated[AsyncSession, Depends(provide_db_session, scope="function")]

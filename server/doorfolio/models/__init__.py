@@ -1,0 +1,8 @@
+"""Imports every model module, so that Base.metadata is complete. Import a model from its own module."""
+
+import doorfolio.models.account
+import doorfolio.models.agent
+import doorfolio.models.operations
+import doorfolio.models.rate_limit
+import doorfolio.models.telemetry
+import doorfolio.models.training

@@ -1,0 +1,40 @@
+"""Periodic jobs. Every worker runs every job, so each must be idempotent and safe to run concurrently."""
+
+from collections.abc import AsyncIterator, Awaitable, Callable
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from datetime import UTC, timedelta
+
+from apscheduler.schedulers.asyncio import AsyncIOScheduler
+
+from doorfolio.auth.rate_limits import delete_expired_rate_limit_counters
+from doorfolio.auth.sessions import delete_expired_sessions
+from doorfolio.clock import get_current_time
+
+
+@dataclass(frozen=True)
+class PeriodicJob:
+    """`function` opens its own database session. It runs at startup and then once per `interval`."""
+
+    function: Callable[[], Awaitable[object]]
+    interval: timedelta
+
+
+JOBS = [
+    PeriodicJob(delete_expired_rate_limit_counters, timedelta(minutes=10)),
+    PeriodicJob(delete_expired_sessions, timedelta(hours=1)),
+]
+
+
+@asynccontextmanager
+async def run_scheduler() -> AsyncIterator[None]:
+    scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"coalesce": True, "misfire_grace_time": None})
+    for job in JOBS:
+        scheduler.add_job(
+            job.function, "interval", seconds=job.interval.total_seconds(), next_run_time=get_current_time()
+        )
+    scheduler.start()
+    try:
+        yield
+    finally:
+        scheduler.shutdown()

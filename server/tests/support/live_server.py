@@ -1,0 +1,51 @@
+import asyncio
+import os
+import socket
+import sys
+from dataclasses import dataclass
+from pathlib import Path
+
+from tests.support.waiting import wait_until
+
+
+def find_free_port():
+    with socket.socket() as probe_socket:
+        probe_socket.bind(("127.0.0.1", 0))
+        return probe_socket.getsockname()[1]
+
+
+@dataclass
+class LiveServer:
+    """A uvicorn process that serves the application, with its scheduler and event listener."""
+
+    log_path: Path
+    port: int
+    process: asyncio.subprocess.Process | None = None
+
+    @property
+    def url(self):
+        return f"http://127.0.0.1:{self.port}"
+
+    async def start(self, worker_count, environment):
+        with self.log_path.open("w") as log_file:
+            self.process = await asyncio.create_subprocess_exec(
+                *(sys.executable, "-m", "uvicorn", "--factory", "doorfolio.main:create_app"),
+                *("--port", str(self.port), "--workers", str(worker_count)),
+                # On a loaded machine a worker can need longer than the default 5 s to import the application.
+                *("--timeout-worker-healthcheck", "60"),
+                env=os.environ | environment,
+                stdout=log_file,
+                stderr=log_file,
+            )
+
+        async def are_workers_ready():
+            log = self.log_path.read_text()
+            assert self.process.returncode is None, log
+            return "Uvicorn running" in log and log.count("Application startup complete") >= worker_count
+
+        await wait_until(are_workers_ready)
+
+    async def stop(self):
+        if self.process.returncode is None:
+            self.process.terminate()
+            await self.process.wait()
