@@ -1,3 +1,9 @@
 const { name, version, userInterfaceStyle } = require('../../app.json').expo;
 
-module.exports = { name, slug: 'doorfolio-preview', version, userInterfaceStyle, platforms: ['web'] };
+module.exports = {
+  name,
+  slug: 'doorfolio-preview',
+  version,
+  userInterfaceStyle,
+  platforms: ['web'],
+};

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+
+import { TONES } from '../styles/theme';
+import Icon from './Icon';
+import Text from './Text';
+
+export default function Pill({ label, tone = 'neutral', icon, className = '' }) {
+  const { fillClassName, color } = TONES[tone];
+
+  return (
+    <View
+      className={`flex-row items-center gap-1 rounded-full px-2.5 py-1 ${fillClassName} ${className}`}
+    >
+      {icon && <Icon name={icon} size={14} color={color} />}
+      <Text variant="pill" color={color} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import welcomePhoto from '../../../../assets/images/welcome.webp';
+import BrandGradient from '../../../components/BrandGradient';
+import Icon from '../../../components/Icon';
+import IconTile from '../../../components/IconTile';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
+import { SHADOWS } from '../../../styles/theme';
+
+export default function BrandPanel() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <BrandGradient
+      className="flex-1 overflow-hidden rounded-b-[32px]"
+      style={{ paddingTop: insets.top }}
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerClassName="grow gap-5 px-6 pb-7 pt-4"
+      >
+        <View className="flex-row items-center gap-3">
+          <View className="h-10 w-10 items-center justify-center rounded-[10px] bg-on-primary">
+            <Icon name="door-open" size={26} color="primary" />
+          </View>
+          <Text variant="title" color="on-primary">
+            {t('common.appName')}
+          </Text>
+        </View>
+
+        <View className="min-h-32 grow">
+          <Image source={welcomePhoto} accessibilityLabel="" className="flex-1 rounded-sheet" />
+          <View
+            className="-mt-10 ml-4 w-[270px] max-w-[92%] rounded-card bg-surface"
+            style={SHADOWS.floating}
+          >
+            <Row
+              leading={<IconTile icon="key-variant" tone="success" />}
+              title={t('auth.welcome.badgeTitle')}
+              subtitle={t('auth.welcome.badgeSubtitle')}
+            />
+          </View>
+        </View>
+
+        <View className="gap-3">
+          <Text role="heading" variant="display" color="on-primary">
+            {t('auth.welcome.headline')}
+          </Text>
+          <Text variant="input" color="on-primary-secondary">
+            {t('auth.welcome.introduction')}
+          </Text>
+        </View>
+      </ScrollView>
+    </BrandGradient>
+  );
+}

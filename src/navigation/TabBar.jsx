@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import Icon from '../components/Icon';
+import Text from '../components/Text';
+import { SHADOWS } from '../styles/theme';
+
+const TABS = {
+  Home: { labelKey: 'home.title', icon: 'home-outline', selectedIcon: 'home' },
+  Portfolio: {
+    labelKey: 'properties.title',
+    icon: 'home-search-outline',
+    selectedIcon: 'home-search',
+  },
+  Agenda: { labelKey: 'visits.title', icon: 'calendar-month', isRaised: true },
+  MyProperties: {
+    labelKey: 'assignments.title',
+    icon: 'office-building-outline',
+    selectedIcon: 'office-building',
+  },
+  Earnings: { labelKey: 'earnings.title', icon: 'wallet-outline', selectedIcon: 'wallet' },
+};
+
+function TabButton({ tab, isSelected, onPress }) {
+  const { t } = useTranslation();
+  const color = isSelected ? 'link' : 'tertiary';
+
+  return (
+    <Pressable
+      role="tab"
+      aria-label={t(tab.labelKey)}
+      aria-selected={isSelected}
+      onPress={onPress}
+      className={`items-center justify-end gap-0.5 pb-1.5 active:opacity-70 ${tab.isRaised ? '-mt-7' : 'grow'}`}
+    >
+      {tab.isRaised ? (
+        <View
+          style={SHADOWS.floating}
+          className="h-[62px] w-[62px] items-center justify-center rounded-full border-4 border-surface bg-primary"
+        >
+          <Icon name={tab.icon} size={26} color="on-primary" />
+        </View>
+      ) : (
+        <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={26} color={color} />
+      )}
+      <Text variant="tab" color={color} allowFontScaling={false}>
+        {t(tab.labelKey)}
+      </Text>
+    </Pressable>
+  );
+}
+
+export default function TabBar({ state, navigation, insets }) {
+  function selectTab(route) {
+    navigation.emit({ type: 'tabPress', target: route.key });
+    navigation.navigate(route.name);
+  }
+
+  const [home, portfolio, agenda, myProperties, earnings] = state.routes.map((route, index) => (
+    <TabButton
+      key={route.key}
+      tab={TABS[route.name]}
+      isSelected={index === state.index}
+      onPress={() => selectTab(route)}
+    />
+  ));
+
+  // Two halves of equal width keep Agenda centered, while a long label takes the width it needs.
+  return (
+    <View
+      role="tablist"
+      className="flex-row border-t border-border bg-surface"
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <View className="flex-1 flex-row">{[home, portfolio]}</View>
+      {agenda}
+      <View className="flex-1 flex-row">{[myProperties, earnings]}</View>
+    </View>
+  );
+}
