@@ -50,7 +50,7 @@ def decode_image(source_file: BinaryIO) -> Image.Image:
     except Image.DecompressionBombError as error:
         raise InvalidImageError(f"image exceeds {MAX_MEGAPIXELS} megapixels") from error
     # Each decoder reports damaged data with its own exception type.
-    except (OSError, EOFError, RuntimeError, SyntaxError, ValueError) as error:
+    except (OSError, EOFError, IndexError, RuntimeError, SyntaxError, TypeError, ValueError) as error:
         raise InvalidImageError(f"image data is corrupt or truncated: {error}") from error
 
 

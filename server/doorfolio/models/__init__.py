@@ -2,7 +2,10 @@
 
 import doorfolio.models.account
 import doorfolio.models.agent
+import doorfolio.models.assignment
 import doorfolio.models.operations
+import doorfolio.models.payout
+import doorfolio.models.property
 import doorfolio.models.rate_limit
 import doorfolio.models.telemetry
 import doorfolio.models.training
