@@ -18,6 +18,8 @@ class EventType(StrEnum):
     ACCESS_CODE_CHANGED = auto()
     PAYOUT_CHANGED = auto()
     NOTIFICATION_CREATED = auto()
+    # Notifications of the agent `id` were read or deleted.
+    NOTIFICATIONS_CHANGED = auto()
     # Internal: closes the sockets of the session `id` and is never sent to a client.
     SESSION_ENDED = auto()
 

@@ -3,6 +3,8 @@
 import doorfolio.models.account
 import doorfolio.models.agent
 import doorfolio.models.assignment
+import doorfolio.models.mail
+import doorfolio.models.notification
 import doorfolio.models.operations
 import doorfolio.models.payout
 import doorfolio.models.property
