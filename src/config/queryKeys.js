@@ -19,4 +19,5 @@ export const partnerKeys = {
   properties: () => ['partner', 'properties'],
 
   visits: () => ['partner', 'visits'],
+  recentVisits: () => ['partner', 'visits', 'recent'],
 };

@@ -43,7 +43,7 @@ function TabButton({ tab, isSelected, onPress }) {
       ) : (
         <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={26} color={color} />
       )}
-      <Text variant="tab" color={color} allowFontScaling={false}>
+      <Text variant="tab" color={color} allowFontScaling={false} className="tracking-tight">
         {t(tab.labelKey)}
       </Text>
     </Pressable>

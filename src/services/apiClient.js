@@ -70,3 +70,14 @@ export async function fetchAllPages(path, params) {
   } while (cursor);
   return items;
 }
+
+/** A rejection handler that resolves a `not_found` error to null and rethrows any other. */
+export function ignoreNotFound(error) {
+  if (error.code !== 'not_found') throw error;
+  return null;
+}
+
+/** Returns the resource at `path`, or null if it does not exist. */
+export function fetchOrNull(path) {
+  return apiClient.get(path).then(({ data }) => data, ignoreNotFound);
+}

@@ -1,0 +1,27 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+
+import { partnerKeys } from '../config/queryKeys';
+import { eraseWrites } from '../features/visits/queue/queueStore';
+import { useSessionStore } from '../stores/sessionStore';
+
+/** Erases partner data on suspension and when the session ends. Only sign-out erases the queue. */
+export function useAccountDataCleanup({ isSuspended }) {
+  const queryClient = useQueryClient();
+
+  const erasePartnerData = useEffectEvent(() => {
+    queryClient.removeQueries({ queryKey: partnerKeys.all() });
+  });
+
+  useEffect(() => {
+    if (isSuspended) erasePartnerData();
+  }, [isSuspended]);
+
+  useEffect(() => {
+    return useSessionStore.subscribe((session, previousSession) => {
+      if (session.accountId === previousSession.accountId) return;
+      erasePartnerData();
+      if (session.endReason === 'signed_out') eraseWrites(previousSession.accountId);
+    });
+  }, []);
+}
