@@ -41,6 +41,10 @@ def normalize_name(value: str) -> str:
     return " ".join(value.split())
 
 
+def convert_blank_to_none(value: object) -> object:
+    return None if isinstance(value, str) and not value.strip() else value
+
+
 def require_iso_format(value: object) -> object:
     """Refuse numbers and numeric strings, which Pydantic would read as Unix time."""
     if isinstance(value, date) or (isinstance(value, str) and re.match(r"\d{4}-\d\d-\d\d", value)):
@@ -79,6 +83,8 @@ def normalize_email(value: str) -> str:
 
 # A field that can be left out but cannot be null: `phone: Omittable[Phone] = None`.
 Omittable = Annotated[ValueT | None, GetPydanticSchema(lambda source, handler: handler(source)["schema"])]
+# Optional text for which an empty form field means the same as null.
+Clearable = Annotated[ValueT | None, BeforeValidator(convert_blank_to_none)]
 
 Name = Annotated[str, constrain_text(max_length=120), AfterValidator(normalize_name)]
 Notes = Annotated[str, constrain_text(min_length=0, max_length=2000)]

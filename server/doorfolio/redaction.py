@@ -4,7 +4,7 @@ import re
 
 SENSITIVE_TEXT = re.compile(
     r"""
-      bearer\s+\S+                                                  # authorization header
+      bearer\s+[\w.~+/=-]+                                          # authorization header
     | eyJ[\w-]+\.[\w-]+\.[\w-]*                                     # session token
     | dfk_[\w-]+                                                    # API key
     | (?:password|token|iban|prospect_?name|notes)\\?["']?\s*[:=]\s*

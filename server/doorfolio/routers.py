@@ -1,9 +1,23 @@
+from doorfolio.agents.operations_router import router as agents_operations_router
+from doorfolio.agents.router import router as agents_router
 from doorfolio.auth.router import router as auth_router
 from doorfolio.health.router import router as health_router
 from doorfolio.notifications.router import router as notifications_router
+from doorfolio.telemetry.operations_router import router as telemetry_operations_router
+from doorfolio.telemetry.router import router as telemetry_router
+from doorfolio.training.operations_router import router as training_operations_router
+from doorfolio.training.page_router import router as training_page_router
+from doorfolio.training.router import router as training_router
 
 ROUTERS = [
+    agents_operations_router,
+    agents_router,
     auth_router,
     health_router,
     notifications_router,
+    telemetry_operations_router,
+    telemetry_router,
+    training_operations_router,
+    training_page_router,
+    training_router,
 ]

@@ -12,6 +12,7 @@ from doorfolio.auth.sessions import delete_expired_sessions
 from doorfolio.clock import get_current_time
 from doorfolio.mail.service import delete_expired_mail, send_queued_mail
 from doorfolio.notifications.service import delete_expired_notifications
+from doorfolio.telemetry.service import delete_expired_telemetry
 
 
 @dataclass(frozen=True)
@@ -25,6 +26,7 @@ class PeriodicJob:
 JOBS = [
     PeriodicJob(delete_expired_rate_limit_counters, timedelta(minutes=10)),
     PeriodicJob(delete_expired_sessions, timedelta(hours=1)),
+    PeriodicJob(delete_expired_telemetry, timedelta(hours=1)),
     PeriodicJob(send_queued_mail, timedelta(seconds=10)),
     PeriodicJob(delete_expired_mail, timedelta(hours=1)),
     PeriodicJob(delete_expired_notifications, timedelta(hours=1)),

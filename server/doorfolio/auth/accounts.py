@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from doorfolio.auth.errors import EmailTakenError, InvalidCredentialsError, InvalidPasswordError
 from doorfolio.auth.hashing import hash_password, verify_password
 from doorfolio.auth.rate_limits import RateLimit, clear_attempts, record_attempt
+from doorfolio.errors import UnauthenticatedError
 from doorfolio.models.account import Account
 
 # Counted per email, whether or not it has an account, and cleared by a correct password.
@@ -24,6 +25,14 @@ async def create_account(db_session: AsyncSession, email: str, password: str) ->
     )
     if account is None:
         raise EmailTakenError("an account with this email already exists")
+    return account
+
+
+async def select_account_for_update(db_session: AsyncSession, account_id: UUID) -> Account:
+    """Lock the caller's account. In the lock order it comes before the agent."""
+    account = await db_session.get(Account, account_id, with_for_update={"key_share": True})
+    if account is None:
+        raise UnauthenticatedError("account was deleted")
     return account
 
 

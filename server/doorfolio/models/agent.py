@@ -76,3 +76,23 @@ class Agent(Base):
     def update_city_key(self, _attribute_name: str, city: str) -> str:
         self.city_key = build_city_key(city)
         return city
+
+    @property
+    def email(self) -> str:
+        """The sign-in address. Requires `account` to be loaded."""
+        if self.account is None:
+            raise ValueError(f"agent_id={self.id} has no account")
+        return self.account.email
+
+    @property
+    def has_payout_account(self) -> bool:
+        return self.payout_holder is not None and self.iban is not None
+
+    @property
+    def notification_preferences(self) -> dict[str, bool | int]:
+        return {
+            "visit_reminders": self.notify_visit_reminders,
+            "reminder_lead_minutes": self.reminder_lead_minutes,
+            "property_updates": self.notify_property_updates,
+            "payouts": self.notify_payouts,
+        }

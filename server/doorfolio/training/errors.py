@@ -1,0 +1,6 @@
+from doorfolio.errors import ApiError
+
+
+class TrainingIncompleteError(ApiError):
+    status_code = 409
+    code = "training_incomplete"
