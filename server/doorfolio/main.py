@@ -10,6 +10,7 @@ from pydantic.alias_generators import to_camel
 from doorfolio.config import get_settings
 from doorfolio.database import get_engine
 from doorfolio.error_responses import describe_errors, register_error_handler
+from doorfolio.events.listener import run_event_listener
 from doorfolio.logs import REQUEST_ID_HEADER, RequestLogMiddleware, configure_logging
 from doorfolio.routers import ROUTERS
 from doorfolio.scheduler import run_scheduler
@@ -22,6 +23,7 @@ MAX_JSON_BODY_BYTES = 256 * 1024
 async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     async with AsyncExitStack() as stack:
         stack.push_async_callback(get_engine().dispose)
+        await stack.enter_async_context(run_event_listener())
         await stack.enter_async_context(run_scheduler())
         yield
 

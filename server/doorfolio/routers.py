@@ -1,6 +1,7 @@
 from doorfolio.agents.operations_router import router as agents_operations_router
 from doorfolio.agents.router import router as agents_router
 from doorfolio.auth.router import router as auth_router
+from doorfolio.events.router import router as events_router
 from doorfolio.health.router import router as health_router
 from doorfolio.notifications.router import router as notifications_router
 from doorfolio.telemetry.operations_router import router as telemetry_operations_router
@@ -13,6 +14,7 @@ ROUTERS = [
     agents_operations_router,
     agents_router,
     auth_router,
+    events_router,
     health_router,
     notifications_router,
     telemetry_operations_router,

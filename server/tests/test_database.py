@@ -1,16 +1,8 @@
 import httpx
 import pytest
-from sqlalchemy import make_url
 
-from tests.support.databases import create_temporary_database, execute_admin_statement, run_alembic
+from tests.support.databases import create_temporary_database, drop_connections, run_alembic
 from tests.support.live_server import find_free_port
-
-
-async def drop_connections(database_url):
-    await execute_admin_statement(
-        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1",
-        make_url(database_url).database,
-    )
 
 
 @pytest.fixture

@@ -41,3 +41,10 @@ def run_alembic(database_url, *arguments):
         env=os.environ | {"DATABASE_URL": database_url},
         text=True,
     )
+
+
+async def drop_connections(database_url):
+    await execute_admin_statement(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1",
+        make_url(database_url).database,
+    )
