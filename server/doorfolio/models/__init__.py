@@ -1,5 +1,6 @@
 """Imports every model module, so that Base.metadata is complete. Import a model from its own module."""
 
+import doorfolio.models.access_code
 import doorfolio.models.account
 import doorfolio.models.agent
 import doorfolio.models.assignment
@@ -11,3 +12,4 @@ import doorfolio.models.property
 import doorfolio.models.rate_limit
 import doorfolio.models.telemetry
 import doorfolio.models.training
+import doorfolio.models.visit
