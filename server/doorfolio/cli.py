@@ -8,6 +8,7 @@ from typing import TypeVar
 import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from doorfolio.access_codes.lock_sync import wait_for_lock_sync_tasks
 from doorfolio.auth import api_keys
 from doorfolio.database import get_engine, open_db_session
 from doorfolio.errors import ApiError
@@ -24,6 +25,7 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) 
             async with open_db_session() as db_session:
                 return await operation(db_session)
         finally:
+            await wait_for_lock_sync_tasks()
             await get_engine().dispose()
 
     try:

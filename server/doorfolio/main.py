@@ -7,6 +7,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
+from doorfolio.access_codes.lock_sync import wait_for_lock_sync_tasks
 from doorfolio.config import get_settings
 from doorfolio.database import get_engine
 from doorfolio.error_responses import describe_errors, register_error_handler
@@ -24,6 +25,7 @@ async def run_background_services(app: FastAPI) -> AsyncIterator[None]:
     async with AsyncExitStack() as stack:
         stack.push_async_callback(get_engine().dispose)
         await stack.enter_async_context(run_event_listener())
+        stack.push_async_callback(wait_for_lock_sync_tasks)
         await stack.enter_async_context(run_scheduler())
         yield
 

@@ -1,3 +1,5 @@
+from doorfolio.access_codes.operations_router import router as access_codes_operations_router
+from doorfolio.access_codes.router import router as access_codes_router
 from doorfolio.agents.operations_router import router as agents_operations_router
 from doorfolio.agents.router import router as agents_router
 from doorfolio.auth.router import router as auth_router
@@ -9,8 +11,12 @@ from doorfolio.telemetry.router import router as telemetry_router
 from doorfolio.training.operations_router import router as training_operations_router
 from doorfolio.training.page_router import router as training_page_router
 from doorfolio.training.router import router as training_router
+from doorfolio.visits.operations_router import router as visits_operations_router
+from doorfolio.visits.router import router as visits_router
 
 ROUTERS = [
+    access_codes_operations_router,
+    access_codes_router,
     agents_operations_router,
     agents_router,
     auth_router,
@@ -22,4 +28,6 @@ ROUTERS = [
     training_operations_router,
     training_page_router,
     training_router,
+    visits_operations_router,
+    visits_router,
 ]

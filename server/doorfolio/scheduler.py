@@ -7,6 +7,8 @@ from datetime import UTC, timedelta
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
+from doorfolio.access_codes.lock_sync import retry_lock_syncs
+from doorfolio.access_codes.revocation import revoke_abandoned_codes, revoke_expired_codes
 from doorfolio.auth.rate_limits import delete_expired_rate_limit_counters
 from doorfolio.auth.sessions import delete_expired_sessions
 from doorfolio.clock import get_current_time
@@ -24,6 +26,9 @@ class PeriodicJob:
 
 
 JOBS = [
+    PeriodicJob(retry_lock_syncs, timedelta(seconds=10)),
+    PeriodicJob(revoke_abandoned_codes, timedelta(seconds=10)),
+    PeriodicJob(revoke_expired_codes, timedelta(seconds=30)),
     PeriodicJob(delete_expired_rate_limit_counters, timedelta(minutes=10)),
     PeriodicJob(delete_expired_sessions, timedelta(hours=1)),
     PeriodicJob(delete_expired_telemetry, timedelta(hours=1)),
