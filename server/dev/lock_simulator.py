@@ -60,6 +60,7 @@ class Simulator:
     locks: dict[str, Lock] = field(default_factory=dict)
     default_behavior: Behavior = field(default_factory=Behavior)
     behavior_changed: asyncio.Condition = field(default_factory=asyncio.Condition)
+    held_request_count: int = 0
 
     def get_lock(self, lock_id: str) -> Lock:
         return self.locks.setdefault(lock_id, Lock())
@@ -92,11 +93,14 @@ async def apply_behavior(lock_id: str, simulator: CurrentSimulator) -> None:
 
     A held request takes effect when the mode returns to `normal`, even if its caller has timed out.
     """
+    simulator.held_request_count += 1
     try:
         async with asyncio.timeout(HANG_SECONDS), simulator.behavior_changed:
             await simulator.behavior_changed.wait_for(lambda: simulator.get_behavior(lock_id).mode != "hang")
     except TimeoutError:
         raise HTTPException(status.HTTP_504_GATEWAY_TIMEOUT, f"lock_id={lock_id} has mode=hang") from None
+    finally:
+        simulator.held_request_count -= 1
     if simulator.get_behavior(lock_id).mode == "fail":
         raise HTTPException(status.HTTP_503_SERVICE_UNAVAILABLE, f"lock_id={lock_id} has mode=fail")
 
@@ -164,8 +168,8 @@ async def set_behavior(behavior: Behavior, simulator: CurrentSimulator) -> None:
 
 
 @control_router.get("/health")
-async def get_health() -> dict[str, str]:
-    return {"status": "ok"}
+async def get_health(simulator: CurrentSimulator) -> dict[str, str | int]:
+    return {"status": "ok", "heldRequestCount": simulator.held_request_count}
 
 
 def create_app(token: str | None = None) -> FastAPI:

@@ -4,13 +4,16 @@ import httpx
 import pytest
 from sqlalchemy import text
 
+from doorfolio.access_codes.lock_sync import wait_for_lock_sync_tasks
 from doorfolio.config import get_settings
 from doorfolio.database import get_engine, open_db_session
 from doorfolio.main import create_app
 from doorfolio.models.base import Base
 from tests.factories.accounts import build_auth_headers, create_agent, create_api_key, create_auth_headers
+from tests.factories.properties import create_assignment
 from tests.support.databases import create_temporary_database, run_alembic
 from tests.support.live_server import LiveServer, find_free_port
+from tests.support.lock_service import run_lock_service
 
 
 @pytest.fixture(scope="session")
@@ -114,3 +117,24 @@ async def start_server(tmp_path):
             return server
 
         yield start_live_server
+
+
+@pytest.fixture
+async def assignment(agent):
+    """A reserved assignment of `agent`, for a property with the lock lk_7."""
+    return await create_assignment(agent)
+
+
+@pytest.fixture
+async def lock_service(override_settings, monkeypatch):
+    """An empty lock simulator, used by the in-process application and by servers that the test starts."""
+    async with run_lock_service(get_settings().lock_service_token.get_secret_value()) as lock_service:
+        override_settings(lock_service_url=lock_service.url)
+        monkeypatch.setenv("LOCK_SERVICE_URL", lock_service.url)
+        yield lock_service
+
+
+@pytest.fixture(autouse=True)
+async def finish_lock_sync_tasks():
+    yield
+    await wait_for_lock_sync_tasks()

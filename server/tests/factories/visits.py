@@ -8,8 +8,8 @@ from tests.factories.rows import insert_row
 
 
 def get_time_from_now(**offset):
-    """Return the current time plus `timedelta(**offset)`."""
-    return get_current_time() + timedelta(**offset)
+    """Return the current time, in whole seconds, plus `timedelta(**offset)`."""
+    return get_current_time().replace(microsecond=0) + timedelta(**offset)
 
 
 async def create_visit(assignment, *, status=VisitStatus.SCHEDULED, **overrides):
