@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+from fastapi.encoders import jsonable_encoder
+
 from doorfolio.access_codes.window import compute_valid_from, compute_valid_to
 from doorfolio.clock import get_current_time
 from doorfolio.models.access_code import AccessCode
@@ -34,7 +36,7 @@ def build_visit_payload(assignment, *, start=None, **overrides):
         "start": (start or get_time_from_now(days=1)).isoformat(),
         "prospectName": "Mikko Laine",
         "prospectPhone": "+358501234567",
-    } | overrides
+    } | jsonable_encoder(overrides)
 
 
 async def create_access_code(visit, **overrides):

@@ -9,7 +9,3 @@ async def issue_code(client, visit, **body):
 
 async def read_current_code(client, visit):
     return await client.get(f"/visits/{visit.id}/access-codes/current")
-
-
-async def update_visit(client, visit, **body):
-    (await client.patch(f"/visits/{visit.id}", json=body)).raise_for_status()
