@@ -2,10 +2,17 @@ from doorfolio.access_codes.operations_router import router as access_codes_oper
 from doorfolio.access_codes.router import router as access_codes_router
 from doorfolio.agents.operations_router import router as agents_operations_router
 from doorfolio.agents.router import router as agents_router
+from doorfolio.assignments.operations_router import router as assignments_operations_router
+from doorfolio.assignments.router import router as assignments_router
 from doorfolio.auth.router import router as auth_router
 from doorfolio.events.router import router as events_router
 from doorfolio.health.router import router as health_router
+from doorfolio.media.router import router as media_router
 from doorfolio.notifications.router import router as notifications_router
+from doorfolio.payouts.operations_router import router as payouts_operations_router
+from doorfolio.payouts.router import router as payouts_router
+from doorfolio.properties.operations_router import router as properties_operations_router
+from doorfolio.properties.router import router as properties_router
 from doorfolio.telemetry.operations_router import router as telemetry_operations_router
 from doorfolio.telemetry.router import router as telemetry_router
 from doorfolio.training.operations_router import router as training_operations_router
@@ -19,10 +26,17 @@ ROUTERS = [
     access_codes_router,
     agents_operations_router,
     agents_router,
+    assignments_operations_router,
+    assignments_router,
     auth_router,
     events_router,
     health_router,
+    media_router,
     notifications_router,
+    payouts_operations_router,
+    payouts_router,
+    properties_operations_router,
+    properties_router,
     telemetry_operations_router,
     telemetry_router,
     training_operations_router,

@@ -14,6 +14,7 @@ from doorfolio.auth.sessions import delete_expired_sessions
 from doorfolio.clock import get_current_time
 from doorfolio.mail.service import delete_expired_mail, send_queued_mail
 from doorfolio.notifications.service import delete_expired_notifications
+from doorfolio.payouts.generation import generate_due_payout_lines
 from doorfolio.telemetry.service import delete_expired_telemetry
 
 
@@ -35,6 +36,7 @@ JOBS = [
     PeriodicJob(send_queued_mail, timedelta(seconds=10)),
     PeriodicJob(delete_expired_mail, timedelta(hours=1)),
     PeriodicJob(delete_expired_notifications, timedelta(hours=1)),
+    PeriodicJob(generate_due_payout_lines, timedelta(minutes=1)),
 ]
 
 

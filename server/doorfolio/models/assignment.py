@@ -53,7 +53,9 @@ class Lease(Base):
     # The start of the first lease month that has no payout line; NULL when every month has one.
     next_due_date: Mapped[date | None] = mapped_column(index=True)
 
-    assignment: Mapped["Assignment"] = relationship(lazy="raise", innerjoin=True, back_populates="lease")
+    assignment: Mapped["Assignment"] = relationship(
+        lazy="raise_on_sql", innerjoin=True, back_populates="lease"
+    )
 
 
 class Assignment(Base):

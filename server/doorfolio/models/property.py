@@ -5,9 +5,10 @@ from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, Uuid, text
 from sqlalchemy.dialects.postgresql import ARRAY
-from sqlalchemy.orm import Mapped, mapped_column, validates
+from sqlalchemy.orm import Mapped, mapped_column, relationship, validates
 
 from doorfolio.clock import get_current_time
+from doorfolio.models.agent import Agent
 from doorfolio.models.base import Base, CreationTime, UuidPrimaryKey, build_enum_type
 from doorfolio.text import build_city_key
 
@@ -79,6 +80,8 @@ class Property(Base):
     # Reset whenever the property becomes available, so that a relisted property sorts as new.
     published_at: Mapped[CreationTime]
     updated_at: Mapped[datetime] = mapped_column(default=get_current_time, onupdate=get_current_time)
+
+    assigned_agent: Mapped[Agent | None] = relationship(lazy="raise")
 
     @validates("city")
     def update_city_key(self, _attribute_name: str, city: str) -> str:
