@@ -90,9 +90,4 @@ class AccessCode(Base):
         return self.lock_sync_due_at is not None
 
     def is_working(self, now: datetime) -> bool:
-        return (
-            self.issued_at is not None
-            and self.revoked_at is None
-            and self.confirmed_valid_to is not None
-            and now < min(self.valid_to, self.confirmed_valid_to)
-        )
+        return self.issued_at is not None and self.revoked_at is None and now < self.valid_to

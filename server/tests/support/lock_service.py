@@ -34,18 +34,19 @@ class LockService:
         await wait_until(are_requests_held)
 
     @asynccontextmanager
-    async def hold_request(self, coroutine):
+    async def hold_request(self, coroutine, *, next_code=None):
         """Run the block while `coroutine` waits for the lock service. Its task is done after the block."""
         await self.set_behavior("hang")
         task = asyncio.create_task(coroutine)
         await self.wait_for_held_requests()
         yield task
-        await self.set_behavior("normal")
+        await self.set_behavior("normal", next_code=next_code)
         await asyncio.wait([task])
 
     @asynccontextmanager
     async def fail_requests(self):
         """Fail every lock service call that the block causes."""
+        await wait_for_lock_sync_tasks()
         await self.set_behavior("fail")
         yield
         await wait_for_lock_sync_tasks()
