@@ -1,7 +1,9 @@
 import pytest
 
+from doorfolio.events.publisher import Event
 from tests.factories.accounts import create_agent, create_auth_headers
 from tests.factories.properties import create_assignment, create_leased_assignment, create_property
+from tests.support.recorders import record_events
 
 
 async def reserve_property(client, property_, headers=None):
@@ -26,6 +28,18 @@ async def test_reserved_property_moves_from_the_portfolio_to_the_assignments(age
 
     assert (await agent_client.get("/properties")).json()["items"] == []
     assert (await agent_client.get("/assignments")).json()["items"] == [response.json()]
+
+
+async def test_reservation_is_published_to_the_city_and_the_agent(agent_client, agent):
+    property_ = await create_property()
+
+    async with record_events() as events:
+        response = await reserve_property(agent_client, property_)
+
+    assert events == [
+        Event(type="property_changed", id=property_.id, city_key="helsinki"),
+        Event(type="assignment_changed", id=response.json()["id"], agent_id=agent.id),
+    ]
 
 
 async def test_property_of_another_agent_returns_409(agent_client):

@@ -5,6 +5,7 @@ import pytest
 
 from tests.factories.accounts import create_agent
 from tests.factories.properties import create_assignment, create_property
+from tests.support.recorders import record_statements
 
 
 async def get_titles(agent_client, **params):
@@ -105,6 +106,14 @@ async def test_filter_options_of_an_empty_portfolio_are_empty(agent_client):
         "rentMax": None,
         "currency": None,
     }
+
+
+@pytest.mark.usefixtures("portfolio")
+async def test_list_takes_one_query_after_authentication(agent_client):
+    with record_statements() as statements:
+        await agent_client.get("/properties")
+
+    assert len(statements) == 2
 
 
 async def test_list_item_equals_the_detail(agent_client):
