@@ -2,23 +2,23 @@ import { apiClient, fetchAllPages, fetchOrNull, ignoreNotFound } from './apiClie
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-/** @returns {Promise<Schemas['Visit'][]>} */
+/** @returns {Promise<Schemas['VisitResponse'][]>} */
 export function fetchVisits({ startFrom, startBefore, propertyId }) {
   return fetchAllPages('/visits', { startFrom, startBefore, propertyId });
 }
 
-/** @returns {Promise<Schemas['Visit'] | null>} The visit, or null if it does not exist. */
+/** @returns {Promise<Schemas['VisitResponse'] | null>} The visit, or null if it does not exist. */
 export function fetchVisit(visitId) {
   return fetchOrNull(`/visits/${visitId}`);
 }
 
-/** @returns {Promise<Schemas['Visit']>} */
+/** @returns {Promise<Schemas['VisitResponse']>} */
 export async function createVisit(payload) {
   const { data } = await apiClient.post('/visits', payload);
   return data;
 }
 
-/** @returns {Promise<Schemas['Visit']>} */
+/** @returns {Promise<Schemas['VisitResponse']>} */
 export async function updateVisit(visitId, payload) {
   const { data } = await apiClient.patch(`/visits/${visitId}`, payload);
   return data;
