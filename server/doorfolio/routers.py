@@ -4,6 +4,7 @@ from doorfolio.agents.operations_router import router as agents_operations_route
 from doorfolio.agents.router import router as agents_router
 from doorfolio.assignments.operations_router import router as assignments_operations_router
 from doorfolio.assignments.router import router as assignments_router
+from doorfolio.auth.operations_router import router as auth_operations_router
 from doorfolio.auth.router import router as auth_router
 from doorfolio.events.router import router as events_router
 from doorfolio.health.router import router as health_router
@@ -11,8 +12,12 @@ from doorfolio.media.router import router as media_router
 from doorfolio.notifications.router import router as notifications_router
 from doorfolio.payouts.operations_router import router as payouts_operations_router
 from doorfolio.payouts.router import router as payouts_router
+from doorfolio.platform_settings.router import router as platform_settings_router
+from doorfolio.privacy.page_router import router as privacy_page_router
+from doorfolio.privacy.router import router as privacy_router
 from doorfolio.properties.operations_router import router as properties_operations_router
 from doorfolio.properties.router import router as properties_router
+from doorfolio.security.router import router as security_router
 from doorfolio.telemetry.operations_router import router as telemetry_operations_router
 from doorfolio.telemetry.router import router as telemetry_router
 from doorfolio.training.operations_router import router as training_operations_router
@@ -28,6 +33,7 @@ ROUTERS = [
     agents_router,
     assignments_operations_router,
     assignments_router,
+    auth_operations_router,
     auth_router,
     events_router,
     health_router,
@@ -37,6 +43,10 @@ ROUTERS = [
     payouts_router,
     properties_operations_router,
     properties_router,
+    platform_settings_router,
+    privacy_page_router,
+    privacy_router,
+    security_router,
     telemetry_operations_router,
     telemetry_router,
     training_operations_router,

@@ -15,6 +15,7 @@ from doorfolio.clock import get_current_time
 from doorfolio.mail.service import delete_expired_mail, send_queued_mail
 from doorfolio.notifications.service import delete_expired_notifications
 from doorfolio.payouts.generation import generate_due_payout_lines
+from doorfolio.security.password_reset import delete_expired_reset_codes
 from doorfolio.telemetry.service import delete_expired_telemetry
 
 
@@ -32,6 +33,7 @@ JOBS = [
     PeriodicJob(revoke_expired_codes, timedelta(seconds=30)),
     PeriodicJob(delete_expired_rate_limit_counters, timedelta(minutes=10)),
     PeriodicJob(delete_expired_sessions, timedelta(hours=1)),
+    PeriodicJob(delete_expired_reset_codes, timedelta(hours=1)),
     PeriodicJob(delete_expired_telemetry, timedelta(hours=1)),
     PeriodicJob(send_queued_mail, timedelta(seconds=10)),
     PeriodicJob(delete_expired_mail, timedelta(hours=1)),

@@ -2,8 +2,10 @@ from contextlib import AsyncExitStack
 
 import httpx
 import pytest
+from aiosmtpd.controller import Controller
 from sqlalchemy import text
 
+from dev.mail_sink import MailRecorder
 from doorfolio.access_codes.lock_sync import wait_for_lock_sync_tasks
 from doorfolio.config import get_settings
 from doorfolio.database import get_engine, open_db_session
@@ -66,6 +68,17 @@ def override_settings(monkeypatch):
             monkeypatch.setattr(get_settings(), name, value)
 
     return set_values
+
+
+@pytest.fixture
+def mailbox(override_settings):
+    """The mails that the in-process application has delivered to an SMTP sink, oldest first."""
+    recorder = MailRecorder()
+    controller = Controller(recorder, hostname="127.0.0.1", port=find_free_port())
+    override_settings(smtp_port=controller.port)
+    controller.start()
+    yield recorder.messages
+    controller.stop()
 
 
 @pytest.fixture(scope="session")

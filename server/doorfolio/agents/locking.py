@@ -14,7 +14,7 @@ from doorfolio.models.agent import Agent, AgentStatus
 
 
 async def select_agent_for_update(db_session: AsyncSession, agent_id: UUID) -> Agent:
-    """Lock the agent's row and reload its attributes."""
+    """Lock the agent's row and reload its columns. Loaded relationships are reset."""
     agent = await db_session.scalar(
         select(Agent)
         .where(Agent.id == agent_id)

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Query
+from fastapi import Depends, Query
 
 from doorfolio.agents import service
 from doorfolio.agents.schemas import AgentList, AgentListQuery, AgentResponse, AgentStatusUpdate
@@ -10,6 +10,7 @@ from doorfolio.auth.dependencies import create_operations_router
 from doorfolio.database import DbSession
 from doorfolio.error_responses import describe_errors
 from doorfolio.errors import InvalidTransitionError, NotFoundError
+from doorfolio.mail.dependencies import send_mail_after_commit
 
 router = create_operations_router()
 
@@ -19,7 +20,11 @@ async def list_agents(db_session: DbSession, query: Annotated[AgentListQuery, Qu
     return AgentList.model_validate(await service.list_agents(db_session, query))
 
 
-@router.patch("/agents/{agent_id}", responses=describe_errors(NotFoundError, InvalidTransitionError))
+@router.patch(
+    "/agents/{agent_id}",
+    dependencies=[Depends(send_mail_after_commit)],
+    responses=describe_errors(NotFoundError, InvalidTransitionError),
+)
 async def update_agent_status(
     db_session: DbSession, agent_id: UUID, body: AgentStatusUpdate
 ) -> AgentResponse:

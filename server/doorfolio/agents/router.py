@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from doorfolio.agents import service
 from doorfolio.agents.errors import AgentExistsError
@@ -8,11 +8,17 @@ from doorfolio.auth.errors import InvalidPasswordError
 from doorfolio.database import DbSession
 from doorfolio.error_responses import describe_errors
 from doorfolio.errors import AgentNotActiveError, NotFoundError, RateLimitedError, UnauthenticatedError
+from doorfolio.mail.dependencies import send_mail_after_commit
 
 router = APIRouter(prefix="/agents", tags=["agents"], responses=describe_errors(UnauthenticatedError))
 
 
-@router.post("", status_code=201, responses=describe_errors(AgentExistsError))
+@router.post(
+    "",
+    status_code=201,
+    dependencies=[Depends(send_mail_after_commit)],
+    responses=describe_errors(AgentExistsError),
+)
 async def register_agent(db_session: DbSession, caller: CurrentCaller, body: AgentCreate) -> AgentResponse:
     return AgentResponse.model_validate(await service.register_agent(db_session, caller.account_id, body))
 
@@ -26,6 +32,7 @@ async def get_current_agent(db_session: DbSession, caller: CurrentCaller) -> Age
 
 @router.patch(
     "/me",
+    dependencies=[Depends(send_mail_after_commit)],
     responses=describe_errors(AgentNotActiveError, InvalidPasswordError, NotFoundError, RateLimitedError),
 )
 async def update_current_agent(

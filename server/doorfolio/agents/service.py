@@ -6,6 +6,7 @@ from sqlalchemy.orm import contains_eager, selectinload
 
 from doorfolio.agents.errors import AgentExistsError
 from doorfolio.agents.locking import select_agent_for_update
+from doorfolio.agents.mails import queue_payout_account_mail, queue_status_mail
 from doorfolio.agents.schemas import AgentCreate, AgentListQuery, AgentUpdate
 from doorfolio.auth.accounts import confirm_password, select_account_for_update
 from doorfolio.auth.errors import InvalidPasswordError
@@ -49,6 +50,11 @@ async def list_agents(db_session: AsyncSession, query: AgentListQuery) -> Page[A
     )
 
 
+async def list_applicants(db_session: AsyncSession) -> list[Agent]:
+    is_applicant = Agent.status.in_([AgentStatus.APPLIED, AgentStatus.EVALUATING, AgentStatus.TRAINING])
+    return list(await db_session.scalars(SELECT_AGENTS.where(is_applicant).order_by(Agent.created_at)))
+
+
 async def register_agent(db_session: AsyncSession, account_id: UUID, registration: AgentCreate) -> Agent:
     # The row lock serializes a double submission.
     account = await select_account_for_update(db_session, account_id)
@@ -63,6 +69,7 @@ async def register_agent(db_session: AsyncSession, account_id: UUID, registratio
     )
     db_session.add(agent)
     await db_session.flush()
+    await queue_status_mail(db_session, agent)
     return agent
 
 
@@ -78,9 +85,12 @@ async def update_agent(
 
     await select_agent_for_update(db_session, agent_id)
     agent = await get_agent(db_session, agent_id)
+    previous_payout_account = (agent.payout_holder, agent.iban)
     for name, value in changes.items():
         setattr(agent, name, value)
 
+    if (agent.payout_holder, agent.iban) != previous_payout_account:
+        await queue_payout_account_mail(db_session, agent)
     if update.usage_data_enabled is False:
         await delete_usage_events(db_session, account_id)
     await publish_agent_event(db_session, agent.id, EventType.AGENT_CHANGED, agent.id)

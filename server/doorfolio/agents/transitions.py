@@ -2,11 +2,14 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from doorfolio.access_codes.revocation import revoke_agent_codes
 from doorfolio.agents.locking import select_agent_for_update
+from doorfolio.agents.mails import queue_status_mail
 from doorfolio.agents.schemas import AgentStatusUpdate
 from doorfolio.agents.service import get_agent
 from doorfolio.errors import InvalidTransitionError, ValidationFailedError
 from doorfolio.events.publisher import EventType, publish_agent_event
+from doorfolio.models.access_code import RevocationReason
 from doorfolio.models.agent import Agent, AgentStatus, AgentStatusChange
 
 ALLOWED_TRANSITIONS: dict[AgentStatus, set[AgentStatus]] = {
@@ -46,5 +49,10 @@ async def change_agent_status(db_session: AsyncSession, agent_id: UUID, update: 
     agent.status_history.append(AgentStatusChange(status=update.status))
     await db_session.flush()
 
+    if agent.status is AgentStatus.SUSPENDED:
+        await revoke_agent_codes(db_session, agent.id, RevocationReason.AGENT_SUSPENDED)
+        # Revocation locks the agent again, which unloads its relationships.
+        agent = await get_agent(db_session, agent_id)
+    await queue_status_mail(db_session, agent)
     await publish_agent_event(db_session, agent.id, EventType.AGENT_CHANGED, agent.id)
     return agent

@@ -36,6 +36,15 @@ async def select_account_for_update(db_session: AsyncSession, account_id: UUID) 
     return account
 
 
+async def find_account_for_update(db_session: AsyncSession, email: str) -> Account | None:
+    return await db_session.scalar(
+        select(Account)
+        .where(Account.email == email)
+        .with_for_update(key_share=True)
+        .execution_options(populate_existing=True)
+    )
+
+
 async def authenticate_account(db_session: AsyncSession, email: str, password: str) -> Account:
     """Return the locked account that has these credentials. Commits `db_session`, so call it first."""
     password_hash = await db_session.scalar(select(Account.password_hash).where(Account.email == email))
@@ -45,12 +54,8 @@ async def authenticate_account(db_session: AsyncSession, email: str, password: s
         raise InvalidCredentialsError("email or password is incorrect")
 
     # Matching the hash again under a lock keeps a sign-in from outliving a concurrent password reset.
-    account = await db_session.scalar(
-        select(Account)
-        .where(Account.email == email, Account.password_hash == password_hash)
-        .with_for_update(key_share=True)
-    )
-    if account is None:
+    account = await find_account_for_update(db_session, email)
+    if account is None or account.password_hash != password_hash:
         raise InvalidCredentialsError("email or password is incorrect")
     await clear_attempts(db_session, PASSWORD_ATTEMPT_LIMIT, email)
     return account

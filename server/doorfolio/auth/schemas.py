@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
@@ -30,13 +30,28 @@ class TokenResponse(ResponseModel):
     account_id: UUID
 
 
-class SessionResponse(ResponseModel):
+class SessionSummary(ResponseModel):
     id: UUID
     device_name: str | None
     created_at: datetime
     last_used_at: datetime
+
+
+class SessionResponse(SessionSummary):
     is_current: bool
 
 
 class SessionList(PageResponse[SessionResponse]):
+    pass
+
+
+class AuditLogEntryResponse(ResponseModel):
+    id: UUID
+    actor: str = Field(description="The name of the API key, or `cli`.")
+    action: str
+    payload: dict[str, Any] | None
+    created_at: datetime
+
+
+class AuditLogEntryList(PageResponse[AuditLogEntryResponse]):
     pass

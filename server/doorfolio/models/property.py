@@ -16,6 +16,7 @@ PHOTO_LIMIT = 30
 
 # A literal, because the cached plan of a prepared statement cannot match a partial index to a parameter.
 IS_AVAILABLE = text("status = 'available'")
+IS_NOT_OFFLINE = text("status <> 'offline'")
 
 
 class PropertyStatus(StrEnum):

@@ -23,6 +23,8 @@ SECURITY_HEADERS = {
     "X-Content-Type-Options": "nosniff",
 }
 
+HTML_RESPONSE = {"content": {"text/html": {"schema": {"type": "string"}}}}
+
 templates = Environment(loader=PackageLoader("doorfolio.pages"), autoescape=True, undefined=StrictUndefined)
 # With html=False raw HTML is escaped, so templates can mark the filter's output as safe.
 templates.filters["markdown"] = MarkdownIt("commonmark", {"html": False}).enable("table").render
@@ -44,5 +46,5 @@ def create_page_router() -> APIRouter:
     return APIRouter(
         tags=["pages"],
         default_response_class=Response,
-        responses={200: {"content": {"text/html": {"schema": {"type": "string"}}}}},
+        responses={200: HTML_RESPONSE},
     )

@@ -1,9 +1,7 @@
 import pytest
 
-from tests.factories.accounts import PASSWORD, create_agent, create_auth_headers
+from tests.factories.accounts import PASSWORD, PAYOUT_ACCOUNT, create_agent, create_auth_headers
 from tests.factories.rows import reload_row
-
-PAYOUT_ACCOUNT = {"payoutHolder": "Aino Virtanen", "iban": "nl92 test 0000 1234 56"}
 
 
 async def test_update_changes_only_the_given_fields(agent_client):

@@ -2,15 +2,7 @@ import asyncio
 
 import pytest
 
-from tests.factories.accounts import build_auth_headers, create_account, create_token
-
-REGISTRATION = {
-    "fullName": "Aino Virtanen",
-    "phone": "+358 40 123 4567",
-    "city": "Helsinki",
-    "experienceYears": 5,
-    "consent": True,
-}
+from tests.factories.accounts import REGISTRATION, build_auth_headers, create_account, create_token
 
 
 @pytest.fixture

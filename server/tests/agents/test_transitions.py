@@ -6,6 +6,8 @@ import pytest
 from doorfolio.clock import get_current_time
 from doorfolio.models.agent import AgentStatus
 from tests.factories.accounts import create_agent
+from tests.factories.rows import reload_row
+from tests.factories.visits import create_access_code, create_visit
 
 ALLOWED_PAIRS = [
     ("applied", "evaluating"),
@@ -60,6 +62,14 @@ async def test_rejection_requires_a_reason(operations_client):
     )
 
     assert list(response.json()["fieldErrors"]) == ["rejectionReason"]
+
+
+async def test_suspension_revokes_access_codes(operations_client, agent, assignment):
+    access_code = await create_access_code(await create_visit(assignment))
+
+    await set_status(operations_client, agent, "suspended")
+
+    assert (await reload_row(access_code)).revocation_reason == "agent_suspended"
 
 
 async def test_unknown_agent_returns_404(operations_client):

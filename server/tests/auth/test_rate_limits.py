@@ -7,12 +7,9 @@ from doorfolio.auth.accounts import PASSWORD_ATTEMPT_LIMIT
 from doorfolio.auth.rate_limits import delete_expired_rate_limit_counters
 from doorfolio.clock import get_current_time
 from doorfolio.models.rate_limit import RateLimitCounter
-from tests.factories.accounts import PASSWORD, create_account
+from tests.factories.accounts import create_account
 from tests.factories.rows import select_rows
-
-
-async def sign_in(client, account, password=PASSWORD):
-    return await client.post("/auth/session", json={"email": account.email, "password": password})
+from tests.support.auth import sign_in
 
 
 async def test_sign_in_returns_429_with_retry_after_over_the_address_limit(client, override_settings):

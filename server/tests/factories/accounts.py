@@ -13,6 +13,16 @@ from tests.factories.rows import insert_row
 PASSWORD = "correct horse battery"
 LOW_COST_PASSWORD_HASH = argon2.using(rounds=1, memory_cost=8, parallelism=1).hash(PASSWORD)
 
+REGISTRATION = {
+    "fullName": "Aino Virtanen",
+    "phone": "+358 40 123 4567",
+    "city": "Helsinki",
+    "experienceYears": 5,
+    "consent": True,
+}
+
+PAYOUT_ACCOUNT = {"payoutHolder": "Aino Virtanen", "iban": "nl92 test 0000 1234 56"}
+
 # A session last used in the far future stays valid wherever a test moves the clock.
 FAR_FUTURE = datetime(2100, 1, 1, tzinfo=UTC)
 
