@@ -1,8 +1,5 @@
 import json
-import subprocess
-import sys
 from decimal import Decimal
-from pathlib import Path
 
 from doorfolio.models.operations import ApiKey, AuditLogEntry
 from doorfolio.models.payout import PayoutKind, PayoutLine
@@ -10,12 +7,7 @@ from tests.factories.accounts import build_auth_headers, create_agent, create_ap
 from tests.factories.properties import create_assignment
 from tests.factories.rows import reload_row, select_rows
 from tests.factories.visits import get_time_from_now
-
-EXECUTABLE = Path(sys.executable).with_name("doorfolio")
-
-
-def run_cli(*arguments, **options):
-    return subprocess.run([EXECUTABLE, *map(str, arguments)], capture_output=True, text=True, **options)
+from tests.support.cli import run_cli
 
 
 async def test_created_api_key_opens_operations_routes(client, database_url):

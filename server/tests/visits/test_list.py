@@ -3,6 +3,7 @@ import pytest
 from tests.factories.accounts import create_agent, create_auth_headers
 from tests.factories.properties import create_assignment
 from tests.factories.visits import create_visit, get_time_from_now
+from tests.support.recorders import record_statements
 
 
 def get_item_ids(response):
@@ -47,6 +48,15 @@ async def test_list_excludes_other_agents_visits(agent_client, visit):
     response = await agent_client.get("/visits")
 
     assert get_item_ids(response) == [str(visit.id)]
+
+
+async def test_list_takes_one_query_after_authentication(agent_client, assignment):
+    await create_daily_visits(assignment, [1, 2, 3])
+
+    with record_statements() as statements:
+        await agent_client.get("/visits")
+
+    assert len(statements) == 2
 
 
 async def test_get_returns_the_visit_with_its_version(agent_client, visit):
