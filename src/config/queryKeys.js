@@ -20,4 +20,7 @@ export const partnerKeys = {
 
   visits: () => ['partner', 'visits'],
   recentVisits: () => ['partner', 'visits', 'recent'],
+  olderVisits: () => ['partner', 'visits', 'older'],
+  olderVisit: (visitId) => ['partner', 'visits', 'older', { visitId }],
+  olderWeek: (weekStart) => ['partner', 'visits', 'older', { weekStart }],
 };

@@ -16,6 +16,7 @@ const DATE_STYLES = {
   month: { month: 'long' },
   monthInitial: { month: 'narrow' },
   monthYear: { month: 'long', year: 'numeric' },
+  shortMonthYear: { month: 'short', year: 'numeric' },
 };
 
 const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };

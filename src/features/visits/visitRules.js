@@ -1,7 +1,13 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { isEqual } from 'date-fns/isEqual';
 import { subMinutes } from 'date-fns/subMinutes';
+import omitBy from 'lodash/omitBy';
 
+export const MIN_DURATION_MIN = 15;
+export const MAX_DURATION_MIN = 120;
+const EXTENSION_MINUTES = 15;
 const ACCESS_WINDOW_LEAD_MINUTES = 15;
+const CODE_GRACE_MINUTES = 15;
 
 export function getVisitEnd(visit) {
   return addMinutes(visit.start, visit.durationMin);
@@ -12,18 +18,30 @@ export function getAccessWindowStart(visit) {
   return subMinutes(visit.start, ACCESS_WINDOW_LEAD_MINUTES);
 }
 
-/** Returns false for a visit that the server refused to create, which is only a draft. */
-export function isBooked(visit) {
-  return visit.failedWrite?.type !== 'create';
+export function isDeletedOnServer(visit) {
+  return visit.failedWrite?.error.code === 'not_found';
 }
 
-function isScheduled(visit) {
+/** Returns false for a visit that exists only as a failed write, which is a draft. */
+export function isBooked(visit) {
+  return visit.failedWrite?.type !== 'create' && !isDeletedOnServer(visit);
+}
+
+export function isScheduled(visit) {
   return visit.status === 'scheduled' && isBooked(visit);
+}
+
+export function hasStarted(visit, now) {
+  return now >= new Date(visit.start);
 }
 
 /** Returns true for a scheduled visit that has not ended; it may be running. */
 export function isUpcoming(visit, now) {
   return isScheduled(visit) && now < getVisitEnd(visit);
+}
+
+export function isRunning(visit, now) {
+  return isUpcoming(visit, now) && hasStarted(visit, now);
 }
 
 export function isAccessWindowOpen(visit, now) {
@@ -32,4 +50,23 @@ export function isAccessWindowOpen(visit, now) {
 
 export function needsOutcome(visit, now) {
   return isScheduled(visit) && now >= getVisitEnd(visit);
+}
+
+/** Returns true for a scheduled visit, and for a done one whose code may still be valid. */
+export function canOpenAccessCode(visit, now) {
+  const codeExpiry = addMinutes(getVisitEnd(visit), CODE_GRACE_MINUTES);
+  return isScheduled(visit) || (isBooked(visit) && visit.status === 'done' && now < codeExpiry);
+}
+
+/** Returns the minutes that one extension adds: 0 at the maximum duration. */
+export function getExtensionMinutes(visit) {
+  return Math.min(EXTENSION_MINUTES, MAX_DURATION_MIN - visit.durationMin);
+}
+
+/** Returns the entries of `fields` that differ from `visit`. */
+export function getChangedFields(visit, fields) {
+  // The server and Date.toISOString() spell the same instant differently.
+  return omitBy(fields, (value, name) =>
+    name === 'start' ? isEqual(value, visit.start) : value === visit[name],
+  );
 }

@@ -9,6 +9,27 @@ import { findNextWrite } from '../queue/queueRules';
 import { loadWrites } from '../queue/queueStore';
 import { useVisitWrites } from './useVisitWrites';
 
+/** Runs `task` until it succeeds. Returns the function that stops the retries. */
+function runWithBackoff(task) {
+  let isStopped = false;
+  let timeoutId;
+
+  async function runTask(retryCount) {
+    try {
+      await task();
+    } catch {
+      if (isStopped) return;
+      timeoutId = setTimeout(() => runTask(retryCount + 1), getBackoffDelayMs(retryCount));
+    }
+  }
+
+  runTask(0);
+  return () => {
+    isStopped = true;
+    clearTimeout(timeoutId);
+  };
+}
+
 /** Loads the account's queue and, unless `isPaused` or offline, sends it with backoff. */
 export function useVisitSync({ isPaused }) {
   const accountId = useSessionStore((state) => state.accountId);
@@ -19,31 +40,10 @@ export function useVisitSync({ isPaused }) {
     mutationFn: () => flushQueue(accountId, queryClient),
   });
 
-  useEffect(() => {
-    loadWrites(accountId);
-  }, [accountId]);
+  useEffect(() => runWithBackoff(() => loadWrites(accountId)), [accountId]);
 
   useEffect(() => {
     if (!nextWriteId || !isOnline || isPaused) return undefined;
-    let isStopped = false;
-    let timeoutId;
-
-    async function sendWithBackoff(retryCount) {
-      try {
-        await sendWrites();
-      } catch {
-        if (isStopped) return;
-        timeoutId = setTimeout(
-          () => sendWithBackoff(retryCount + 1),
-          getBackoffDelayMs(retryCount),
-        );
-      }
-    }
-
-    sendWithBackoff(0);
-    return () => {
-      isStopped = true;
-      clearTimeout(timeoutId);
-    };
+    return runWithBackoff(sendWrites);
   }, [isOnline, isPaused, nextWriteId, sendWrites]);
 }

@@ -1,5 +1,7 @@
 import { Mutex } from 'async-mutex';
 
+import { storeQueryCache } from '../../../config/queryPersistence';
+import { ignoreNotFound } from '../../../services/apiClient';
 import ApiError from '../../../services/ApiError';
 import { createVisit, deleteVisit, updateVisit } from '../../../services/visitService';
 import { useSessionStore } from '../../../stores/sessionStore';
@@ -14,9 +16,12 @@ function requestWrite(write) {
   if (type === 'create') return createVisit({ ...fields, id: visit.id, queuedAt });
   if (type === 'delete') return deleteVisit(visit.id, { queuedAt });
 
-  // A cancellation revokes the door code, so an edit from another phone must not block it.
-  const expectedVersion = isCancellation(write) ? undefined : visit.version;
-  return updateVisit(visit.id, { ...fields, expectedVersion, queuedAt });
+  // A cancellation revokes the door code, so an edit from another phone must not block it, and a
+  // deletion from another phone already achieves it.
+  if (isCancellation(write)) {
+    return updateVisit(visit.id, { ...fields, queuedAt }).catch(ignoreNotFound);
+  }
+  return updateVisit(visit.id, { ...fields, expectedVersion: visit.version, queuedAt });
 }
 
 function isRefusal(error) {
@@ -24,19 +29,32 @@ function isRefusal(error) {
   return error instanceof ApiError && !error.isTransient && !isAuthorizationError;
 }
 
+function isSignedIn(accountId) {
+  return useSessionStore.getState().accountId === accountId;
+}
+
+async function recordSuccess(accountId, queryClient, write, savedVisit) {
+  // The write leaves the queue only once the stored cache has its result. Otherwise a restart
+  // without a connection would show the visit as it was before.
+  await setCachedVisit(queryClient, write.visit.id, savedVisit);
+  if (isSignedIn(accountId)) await storeQueryCache(accountId, queryClient);
+  return updateWrites(accountId, (writes) => completeWrite(writes, write, savedVisit));
+}
+
+async function recordRefusal(accountId, queryClient, write, error) {
+  // The agent resolves the failure against the server's current visit and version.
+  if (isSignedIn(accountId)) await refetchVisit(queryClient, write.visit.id);
+  const refusal = { ...error.body, code: error.code };
+  return updateWrites(accountId, (writes) => failWrite(writes, write, refusal));
+}
+
 /** Sends `write`, stores the result and returns the remaining writes. */
 async function sendWrite(accountId, queryClient, write) {
   try {
-    const savedVisit = await requestWrite(write);
-    // The cache is updated first, so the visit never disappears between the two steps.
-    await setCachedVisit(queryClient, write.visit.id, savedVisit);
-    return await updateWrites(accountId, (writes) => completeWrite(writes, write, savedVisit));
+    return await recordSuccess(accountId, queryClient, write, await requestWrite(write));
   } catch (error) {
     if (!isRefusal(error)) throw error;
-    // The agent resolves the failure against the server's current visit and version.
-    await refetchVisit(queryClient, write.visit.id);
-    const refusal = { ...error.body, code: error.code };
-    return updateWrites(accountId, (writes) => failWrite(writes, write, refusal));
+    return recordRefusal(accountId, queryClient, write, error);
   }
 }
 
@@ -47,7 +65,7 @@ async function sendWrite(accountId, queryClient, write) {
 export function flushQueue(accountId, queryClient) {
   return flushMutex.runExclusive(async () => {
     let write = findNextWrite(await loadWrites(accountId));
-    while (write && useSessionStore.getState().accountId === accountId) {
+    while (write && isSignedIn(accountId)) {
       write = findNextWrite(await sendWrite(accountId, queryClient, write));
     }
   });

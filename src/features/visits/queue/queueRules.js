@@ -17,6 +17,11 @@ export function isCancellation(write) {
   return write.fields.status === 'cancelled';
 }
 
+// A second tap on a fix or on Discard names a write that the first tap already resolved.
+function isStillFailed(writes, writeId) {
+  return writes.some((write) => write.id === writeId && write.error);
+}
+
 /** Returns the first write whose visit has no failed write. */
 export function findNextWrite(writes) {
   const blockedVisitIds = writes.filter((write) => write.error).map((write) => write.visit.id);
@@ -40,11 +45,16 @@ export function appendWrite(writes, write) {
   return isDuplicate ? writes : removeSupersededWrite([...writes, write], write.visit.id);
 }
 
-/** Removes `sentWrite`, and bases the visit's remaining writes on the server's `savedVisit`. */
+export function removeVisitWrites(writes, visitId) {
+  return writes.filter((write) => write.visit.id !== visitId);
+}
+
+/**
+ * Removes `sentWrite`, and bases the visit's remaining writes on the server's `savedVisit`. Without
+ * `savedVisit` the visit no longer exists, so all of its writes are removed.
+ */
 export function completeWrite(writes, sentWrite, savedVisit) {
-  if (sentWrite.type === 'delete') {
-    return writes.filter((write) => write.visit.id !== sentWrite.visit.id);
-  }
+  if (!savedVisit) return removeVisitWrites(writes, sentWrite.visit.id);
   return writes
     .filter((write) => write.id !== sentWrite.id)
     .map((write) => (write.visit.id === savedVisit.id ? { ...write, visit: savedVisit } : write));
@@ -57,10 +67,11 @@ export function failWrite(writes, refusedWrite, error) {
   );
 }
 
-/** Removes `failedWrite`. Without its creation a visit does not exist, so its edits go too. */
+/** Removes `failedWrite`, and the visit's other writes too if the server has no such visit. */
 export function discardWrite(writes, failedWrite) {
-  return failedWrite.type === 'create'
-    ? writes.filter((write) => write.visit.id !== failedWrite.visit.id)
+  if (!isStillFailed(writes, failedWrite.id)) return writes;
+  return failedWrite.type === 'create' || failedWrite.error.code === 'not_found'
+    ? removeVisitWrites(writes, failedWrite.visit.id)
     : writes.filter((write) => write.id !== failedWrite.id);
 }
 
@@ -70,6 +81,8 @@ export function discardWrite(writes, failedWrite) {
  * fields named in `correctedFieldNames`, so they cannot undo the correction.
  */
 export function retryWrite(writes, correctedWrite, correctedFieldNames) {
+  if (!isStillFailed(writes, correctedWrite.id)) return writes;
+
   const [visitWrites, otherWrites] = partition(
     writes,
     (write) => write.visit.id === correctedWrite.visit.id,

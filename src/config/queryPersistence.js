@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { persistQueryClientSave } from '@tanstack/react-query-persist-client';
+
+import { storageKeys } from './storageKeys';
+
+// A stored cache of another format version is discarded and fetched again.
+const CACHE_FORMAT_VERSION = '1';
+
+export function createPersistOptions(accountId) {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: accountId ? AsyncStorage : null,
+      key: storageKeys.queryCache(accountId),
+    }),
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      // The default predicate would drop the data of a query whose latest refetch failed.
+      shouldDehydrateQuery: (query) =>
+        query.meta?.persist === true && query.state.data !== undefined,
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
+
+/** Stores the cache now. The provider's own persister is throttled, so it lags by up to a second. */
+export function storeQueryCache(accountId, queryClient) {
+  return persistQueryClientSave({ queryClient, ...createPersistOptions(accountId) });
+}

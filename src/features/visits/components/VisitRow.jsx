@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import Icon from '../../../components/Icon';
+import Pill from '../../../components/Pill';
+import Text from '../../../components/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { useNow } from '../../../hooks/useNow';
+import { formatRelativeDay, formatTime } from '../../../utils/dateFormat';
+import { useAssignedProperty } from '../hooks/useAssignedProperty';
+import { blocksTime } from '../scheduleRules';
+import { getPillProps, getSyncState, getVisitState } from '../visitText';
+
+/**
+ * A visit in a Card or a RowGroup; it opens Visit Detail. `hasDate` adds the day, for a list that
+ * spans days, and `hasAddress={false}` suits a list of one property's visits.
+ */
+export default function VisitRow({ visit, hasDate = false, hasAddress = true }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const isNarrow = useIsNarrow();
+  const property = useAssignedProperty(visit.propertyId);
+
+  const state = getSyncState(visit) ?? getVisitState(visit, now);
+  const pill = state === 'scheduled' ? null : <Pill {...getPillProps(state, visit, now)} />;
+
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+      className="min-h-16 flex-row items-center gap-3 px-4 py-3 active:bg-muted"
+    >
+      <View className="min-w-[50px]">
+        <Text variant="strong" isTabular>
+          {formatTime(visit.start)}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {t('visits.minutes', { minutes: visit.durationMin })}
+        </Text>
+      </View>
+      <View
+        className={`-ml-1 w-[3px] self-stretch rounded-full ${blocksTime(visit) ? 'bg-accent' : 'bg-input-border'}`}
+      />
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {visit.prospectName}
+        </Text>
+        {hasDate && (
+          <Text variant="caption" color="secondary">
+            {formatRelativeDay(visit.start, now)}
+          </Text>
+        )}
+        {hasAddress && property && (
+          <Text variant="caption" color="secondary" numberOfLines={2}>
+            {property.addressLine}
+          </Text>
+        )}
+        {isNarrow && pill && <View className="mt-1.5 flex-row">{pill}</View>}
+      </View>
+      {!isNarrow && pill ? pill : <Icon name="chevron-right" color="tertiary" />}
+    </Pressable>
+  );
+}
