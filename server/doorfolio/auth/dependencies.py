@@ -66,8 +66,8 @@ async def require_api_key(
     yield
     if request.method in {"GET", "HEAD"}:
         return
-    is_json = request.headers.get("content-type", "").startswith("application/json")
-    payload = await request.json() if is_json and request.method != "DELETE" else None
+    media_type = request.headers.get("content-type", "").partition(";")[0].strip().lower()
+    payload = await request.json() if media_type.endswith("json") and request.method != "DELETE" else None
     db_session.add(
         AuditLogEntry(actor=api_key.name, action=f"{request.method} {request.url.path}", payload=payload)
     )

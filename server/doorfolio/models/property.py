@@ -50,6 +50,7 @@ class Property(Base):
             postgresql_include=["district", "currency"],
             postgresql_where=IS_AVAILABLE,
         ),
+        Index("ix_properties_served_city_key", "city_key", postgresql_where=IS_NOT_OFFLINE),
         Index(None, "created_at", "id"),
         Index(None, "status", "created_at", "id"),
     )

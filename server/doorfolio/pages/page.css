@@ -107,6 +107,10 @@ footer {
   text-align: center;
 }
 
+footer a {
+  display: inline-block;
+}
+
 p,
 ul,
 ol {
