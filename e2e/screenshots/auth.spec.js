@@ -1,0 +1,52 @@
+import { captureScreen, expect, goOffline, test } from '../support';
+
+async function openSignIn(openApp) {
+  const page = await openApp();
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByText('Welcome back')).toBeVisible();
+  return page;
+}
+
+async function submitUnknownAccount(page) {
+  await page.getByRole('textbox', { name: 'Email' }).fill('laura.niemi@doorfolio.example');
+  await page.getByRole('textbox', { name: 'Password' }).fill('a-wrong-password');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+}
+
+test('Welcome', async ({ openApp }) => {
+  const page = await openApp();
+  await expect(page.getByRole('button', { name: 'Become a partner' })).toBeVisible();
+
+  await captureScreen(page, 'welcome');
+});
+
+test('Sign-in', async ({ openApp }) => {
+  const page = await openSignIn(openApp);
+
+  await captureScreen(page, 'sign-in');
+});
+
+test('Sign-in with empty fields', async ({ openApp }) => {
+  const page = await openSignIn(openApp);
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByText('Enter your email address.')).toBeVisible();
+
+  await captureScreen(page, 'sign-in-validation');
+});
+
+test('Sign-in with wrong credentials', async ({ openApp }) => {
+  const page = await openSignIn(openApp);
+  await submitUnknownAccount(page);
+  await expect(page.getByText("That email and password don't match.")).toBeVisible();
+
+  await captureScreen(page, 'sign-in-refused');
+});
+
+test('Sign-in while offline', async ({ openApp }) => {
+  const page = await openSignIn(openApp);
+  await goOffline(page);
+  await submitUnknownAccount(page);
+  await expect(page.getByText('Connect to the internet to continue.')).toBeVisible();
+
+  await captureScreen(page, 'sign-in-offline');
+});
