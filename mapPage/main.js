@@ -30,16 +30,11 @@ async function showLocation({ lat, lng, colorScheme, isInteractive }) {
     return;
   }
 
-  const palette = PALETTES[colorScheme];
-  for (const [name, color] of Object.entries(palette)) {
-    document.body.style.setProperty(`--${name}`, color);
-  }
   // MapLibre rasterizes each glyph once, so the font must be loaded before the first label.
   await document.fonts.load(`500 1em "${LABEL_FONT}"`);
 
   const map = new MapLibreMap({
     container: 'map',
-    style: createStyle({ palette, bounds, center, maxTileZoom: header.maxZoom }),
     center,
     zoom: INITIAL_ZOOM,
     minZoom: header.minZoom,
@@ -60,6 +55,15 @@ async function showLocation({ lat, lng, colorScheme, isInteractive }) {
 
   const pinElement = document.getElementById('pin').content.firstElementChild;
   new Marker({ element: pinElement, anchor: 'bottom' }).setLngLat(center).addTo(map);
+
+  function applyPalette(palette) {
+    for (const [name, color] of Object.entries(palette)) {
+      document.body.style.setProperty(`--${name}`, color);
+    }
+    map.setStyle(createStyle({ palette, bounds, center, maxTileZoom: header.maxZoom }));
+  }
+  applyPalette(PALETTES[colorScheme]);
+  addMessageListener('colorScheme', (message) => applyPalette(PALETTES[message.colorScheme]));
 }
 
 addMessageListener('show', (message) => showLocation(message).catch(sendError));

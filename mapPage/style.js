@@ -143,6 +143,7 @@ export function createStyle({ palette, bounds, center, maxTileZoom }) {
 
   return {
     version: 8,
+    transition: { duration: 0 },
     sources: {
       tiles: {
         type: 'vector',

@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 
 import App from '../../App';
 import * as files from './standIns/files';
+import PhotoViewer from './standIns/PhotoViewer';
 import * as secureStore from './standIns/secureStore';
 import WebView from './standIns/WebView';
 
@@ -9,6 +10,7 @@ import WebView from './standIns/WebView';
 const apiUrl = window.previewApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
 
 const nativeModules = {
+  PhotoViewer,
   WebView,
   files,
   secureStore,

@@ -17,10 +17,16 @@ export const partnerKeys = {
   payouts: () => ['partner', 'payouts'],
 
   properties: () => ['partner', 'properties'],
+  property: (propertyId) => ['partner', 'properties', 'detail', propertyId],
+  portfolios: () => ['partner', 'properties', 'portfolio'],
+  portfolio: (filters, sortBy) => ['partner', 'properties', 'portfolio', filters, sortBy],
+  portfolioCount: (filters) => ['partner', 'properties', 'count', filters],
+  portfolioFilterOptions: () => ['partner', 'properties', 'filterOptions'],
 
   visits: () => ['partner', 'visits'],
   recentVisits: () => ['partner', 'visits', 'recent'],
   olderVisits: () => ['partner', 'visits', 'older'],
   olderVisit: (visitId) => ['partner', 'visits', 'older', { visitId }],
+  olderPropertyVisits: (propertyId) => ['partner', 'visits', 'older', { propertyId }],
   olderWeek: (weekStart) => ['partner', 'visits', 'older', { weekStart }],
 };

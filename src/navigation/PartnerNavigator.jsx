@@ -1,14 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { usePhotoPrefetch } from '../features/assignments/hooks/usePhotoPrefetch';
+import PropertyDetailScreen from '../features/properties/screens/PropertyDetailScreen';
+import PropertyMapScreen from '../features/properties/screens/PropertyMapScreen';
 import PartnerTabs from './PartnerTabs';
-import { STACK_OPTIONS } from './screenOptions';
+import { FROM_BOTTOM_OPTIONS, STACK_OPTIONS } from './screenOptions';
 
 const Stack = createNativeStackNavigator();
 
+// The iOS swipe-back gesture would compete with panning the map.
+const MAP_OPTIONS = { ...FROM_BOTTOM_OPTIONS, gestureEnabled: false };
+
 export default function PartnerNavigator() {
+  usePhotoPrefetch();
+
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={PartnerTabs} />
+      <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
+      <Stack.Screen name="PropertyMap" component={PropertyMapScreen} options={MAP_OPTIONS} />
     </Stack.Navigator>
   );
 }

@@ -1,4 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { Asset } from 'expo-asset';
+import { File, FileMode, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
 /** Writes `content` (a string or a Uint8Array) to a cache file and opens the share sheet. */
@@ -6,4 +8,33 @@ export async function shareFile({ fileName, content, mimeType }) {
   const file = new File(Paths.cache, fileName);
   await file.write(content);
   await shareAsync(file.uri, { mimeType });
+}
+
+// Android keeps assets inside the APK, so downloadAsync first copies one to a readable file.
+async function getAssetFile(assetModule) {
+  const { localUri } = await Asset.fromModule(assetModule).downloadAsync();
+  return new File(localUri);
+}
+
+export async function readAssetText(assetModule) {
+  const file = await getAssetFile(assetModule);
+  return file.text();
+}
+
+/** Returns up to `length` bytes from `offset`, without loading the rest of the asset. */
+export async function readAssetBytes(assetModule, { offset, length }) {
+  const file = await getAssetFile(assetModule);
+  const fileHandle = file.open(FileMode.ReadOnly);
+  try {
+    fileHandle.offset = offset;
+    return await fileHandle.readBytes(length);
+  } finally {
+    fileHandle.close();
+  }
+}
+
+/** Returns the file URI of `imageUrl` in expo-image's disk cache, or null if it is not cached. */
+export async function findCachedImageUri(imageUrl) {
+  const path = await Image.getCachePathAsync(imageUrl);
+  return path ? `file://${path}` : null;
 }

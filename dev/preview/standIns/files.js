@@ -1,3 +1,5 @@
+import { Asset } from 'expo-asset';
+
 /** Downloads the file that a phone would pass to the share sheet. */
 export async function shareFile({ fileName, content, mimeType }) {
   const link = document.createElement('a');
@@ -5,4 +7,19 @@ export async function shareFile({ fileName, content, mimeType }) {
   link.download = fileName;
   link.click();
   URL.revokeObjectURL(link.href);
+}
+
+export async function readAssetText(assetModule) {
+  const response = await fetch(Asset.fromModule(assetModule).uri);
+  return response.text();
+}
+
+export async function readAssetBytes(assetModule, { offset, length }) {
+  const response = await fetch(Asset.fromModule(assetModule).uri);
+  return new Uint8Array(await response.arrayBuffer()).slice(offset, offset + length);
+}
+
+/** A browser serves a cached image under its original URL. */
+export async function findCachedImageUri(imageUrl) {
+  return imageUrl;
 }

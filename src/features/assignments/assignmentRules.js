@@ -6,3 +6,8 @@ export function isActiveAssignment(assignment) {
 export function isVisitableAssignment(assignment) {
   return assignment.state === 'reserved' || assignment.state === 'marketing';
 }
+
+/** An agent can hold one property several times over the years. `assignments` is newest first. */
+export function findLatestAssignment(assignments, propertyId) {
+  return assignments.find((assignment) => assignment.propertyId === propertyId);
+}
