@@ -23,6 +23,8 @@ function hashSources() {
 
 /** Exports the browser preview, unless the last export is current. Returns its directory. */
 export async function exportPreview() {
+  await execa('npm', ['run', 'build:map'], { cwd: ROOT_DIRECTORY });
+
   // An export empties the output directory, which removes the previous marker.
   const markerPath = path.join(OUTPUT_DIRECTORY, `sources-${hashSources()}`);
   if (!existsSync(markerPath)) {
