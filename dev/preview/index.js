@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import App from '../../App';
+import DateTimePicker from './standIns/DateTimePicker';
 import * as files from './standIns/files';
 import PhotoViewer from './standIns/PhotoViewer';
 import * as secureStore from './standIns/secureStore';
@@ -11,6 +12,7 @@ const apiUrl = window.previewApiUrl ?? process.env.EXPO_PUBLIC_API_URL;
 
 const nativeModules = {
   PhotoViewer,
+  DateTimePicker,
   WebView,
   files,
   secureStore,

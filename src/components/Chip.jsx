@@ -6,6 +6,7 @@ import Text from './Text';
 export default function Chip({
   label,
   isSelected = false,
+  isCompact = false,
   trailingIcon,
   className = '',
   ...pressableProps
@@ -17,7 +18,7 @@ export default function Chip({
     <Pressable
       role="button"
       aria-label={label}
-      className={`min-h-target min-w-target flex-row items-center justify-center gap-1 rounded-full border px-3.5 active:opacity-70 ${stateClassName} ${className}`}
+      className={`min-h-target min-w-target flex-row items-center justify-center gap-1 rounded-full border active:opacity-70 ${isCompact ? 'px-2' : 'px-3.5'} ${stateClassName} ${className}`}
       {...pressableProps}
     >
       <Text variant="label" color={color} numberOfLines={1} className="shrink">

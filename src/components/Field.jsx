@@ -2,11 +2,16 @@ import { View } from 'react-native';
 
 import Text from './Text';
 
-/** The label above a form control, and its `errorMessage` or `hint` below. */
-export default function Field({ label, errorMessage, hint, className = '', children }) {
+/** The label and optional `action` above a form control, and its `errorMessage` or `hint` below. */
+export default function Field({ label, action, errorMessage, hint, className = '', children }) {
   return (
     <View className={`gap-1.5 ${className}`}>
-      <Text variant="label">{label}</Text>
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="label" className="shrink">
+          {label}
+        </Text>
+        {action}
+      </View>
       {children}
       {Boolean(errorMessage) && (
         <Text role="alert" aria-live="polite" variant="caption" color="danger">

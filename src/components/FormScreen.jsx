@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from './Button';
@@ -11,7 +11,7 @@ import ScreenScrollView from './ScreenScrollView';
 
 /**
  * A screen of form fields, with the submit button and `submitError` above the keyboard. Leaving
- * with `hasChanges` asks first, and the screen closes once `isSaved`.
+ * with `hasChanges` asks first, and once `isSaved` the screen calls `onSaved` or goes back.
  */
 export default function FormScreen({
   submitLabel,
@@ -20,6 +20,8 @@ export default function FormScreen({
   submitError,
   hasChanges = false,
   isSaved = false,
+  onSaved,
+  scrollRef,
   children,
   ...screenProps
 }) {
@@ -29,13 +31,17 @@ export default function FormScreen({
 
   usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
 
+  const leaveScreen = useEffectEvent(() => (onSaved ? onSaved() : navigation.goBack()));
+
   useEffect(() => {
-    if (isSaved) navigation.goBack();
-  }, [isSaved, navigation]);
+    if (isSaved) leaveScreen();
+  }, [isSaved]);
 
   return (
     <Screen {...screenProps}>
-      <ScreenScrollView className="gap-4">{children}</ScreenScrollView>
+      <ScreenScrollView ref={scrollRef} className="gap-4">
+        {children}
+      </ScreenScrollView>
       <ScreenFooter>
         <ErrorNotice error={submitError} />
         <Button label={submitLabel} isBusy={isSubmitting || isSaved} onPress={onSubmit} />

@@ -3,6 +3,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { usePhotoPrefetch } from '../features/assignments/hooks/usePhotoPrefetch';
 import PropertyDetailScreen from '../features/properties/screens/PropertyDetailScreen';
 import PropertyMapScreen from '../features/properties/screens/PropertyMapScreen';
+import VisitDetailScreen from '../features/visits/screens/VisitDetailScreen';
+import VisitFormScreen from '../features/visits/screens/VisitFormScreen';
 import PartnerTabs from './PartnerTabs';
 import { FROM_BOTTOM_OPTIONS, STACK_OPTIONS } from './screenOptions';
 
@@ -19,6 +21,8 @@ export default function PartnerNavigator() {
       <Stack.Screen name="Tabs" component={PartnerTabs} />
       <Stack.Screen name="PropertyDetail" component={PropertyDetailScreen} />
       <Stack.Screen name="PropertyMap" component={PropertyMapScreen} options={MAP_OPTIONS} />
+      <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
+      <Stack.Screen name="VisitForm" component={VisitFormScreen} options={FROM_BOTTOM_OPTIONS} />
     </Stack.Navigator>
   );
 }

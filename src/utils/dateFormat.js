@@ -1,10 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
-import { getCalendars } from 'expo-localization';
 import memoize from 'lodash/memoize';
 
 import i18n from '../config/i18n';
-import { getDeviceLocale } from './locale';
+import { getDeviceLocale, uses24HourClock } from './locale';
 
 const DATE_STYLES = {
   time: { timeStyle: 'short' },
@@ -22,7 +21,7 @@ const DATE_STYLES = {
 const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 
 function createFormatter(styleName) {
-  const hourCycle = getCalendars()[0].uses24hourClock === false ? 'h12' : 'h23';
+  const hourCycle = uses24HourClock() ? 'h23' : 'h12';
   return new Intl.DateTimeFormat(getDeviceLocale().languageTag, {
     ...DATE_STYLES[styleName],
     hourCycle,

@@ -1,5 +1,9 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 export function getDeviceLocale() {
   return getLocales()[0];
+}
+
+export function uses24HourClock() {
+  return getCalendars()[0].uses24hourClock !== false;
 }

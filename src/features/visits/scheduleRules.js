@@ -1,5 +1,6 @@
 // Rules between a slot, `{ id, start, durationMin, propertyId }`, and the agent's other visits.
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
@@ -32,9 +33,11 @@ export function findOverlappingVisit(visits, slot) {
 /** Returns the first time from `slot.start` at which the whole slot is free. */
 export function findNextFreeStart(visits, slot) {
   const overlappingVisit = findOverlappingVisit(visits, slot);
-  return overlappingVisit
-    ? findNextFreeStart(visits, { ...slot, start: getVisitEnd(overlappingVisit) })
-    : new Date(slot.start);
+  if (!overlappingVisit) return new Date(slot.start);
+
+  // The API accepts a start with seconds, and the time picker has none.
+  const endMinute = Math.ceil(getVisitEnd(overlappingVisit) / millisecondsInMinute);
+  return findNextFreeStart(visits, { ...slot, start: new Date(endMinute * millisecondsInMinute) });
 }
 
 // The equirectangular approximation, which is accurate at the scale of a city.
