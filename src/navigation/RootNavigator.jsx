@@ -5,6 +5,7 @@ import { Host } from 'react-native-portalize';
 import { useSessionStore } from '../stores/sessionStore';
 import { useSheetStore } from '../stores/sheetStore';
 import { useThemeColors } from '../styles/theme';
+import { navigationRef } from './navigationRef';
 import SignedInNavigator from './SignedInNavigator';
 import SignedOutNavigator from './SignedOutNavigator';
 
@@ -24,7 +25,7 @@ export default function RootNavigator() {
   const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer ref={navigationRef} theme={theme}>
       <Host>
         <View aria-hidden={isSheetOpen} collapsable={false} className="flex-1">
           {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}

@@ -1,0 +1,36 @@
+import { buildAccount, buildSession } from '../records.js';
+import { HttpError } from '../replies.js';
+
+function findAccount(state, email) {
+  return state.accounts.find((account) => account.email.toLowerCase() === email.toLowerCase());
+}
+
+function startSession(state, account) {
+  const session = buildSession({ accountId: account.id });
+  state.sessions.push(session);
+  return { status: 201, body: { token: session.token, accountId: account.id } };
+}
+
+function createAccount({ state, body: { email, password } }) {
+  if (findAccount(state, email)) throw new HttpError(409, 'email_taken');
+  const account = buildAccount({ email, password });
+  state.accounts.push(account);
+  return startSession(state, account);
+}
+
+function createSession({ state, body: { email, password } }) {
+  const account = findAccount(state, email);
+  if (account?.password !== password) throw new HttpError(401, 'invalid_credentials');
+  return startSession(state, account);
+}
+
+function deleteSession({ state, session }) {
+  state.sessions = state.sessions.filter(({ id }) => id !== session.id);
+  return { status: 204 };
+}
+
+export const authRoutes = {
+  'POST /auth/accounts': { access: 'public', handle: createAccount },
+  'POST /auth/session': { access: 'public', handle: createSession },
+  'DELETE /auth/session': { access: 'account', handle: deleteSession },
+};

@@ -1,0 +1,3 @@
+import { createFakeApi } from './createFakeApi.js';
+
+await createFakeApi().listen({ host: process.env.HOST, port: Number(process.env.PORT) });

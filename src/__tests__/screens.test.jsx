@@ -1,0 +1,61 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { fakeApi, navigateTo, renderApp } from '../../dev/jest';
+import { navigationRef } from '../navigation/navigationRef';
+
+// A screen is `{ routeName, expectedText, getParams }`. `getParams` takes the fake API's state.
+const SIGNED_OUT_SCREENS = [
+  { routeName: 'Welcome', expectedText: 'Become a partner' },
+  { routeName: 'SignIn', expectedText: 'Welcome back' },
+];
+
+const APPLICANT_SCREENS = [
+  // Application
+  { routeName: 'ApplicationStatus', expectedText: 'Your application' },
+];
+
+const PARTNER_SCREENS = [
+  // Home
+  { routeName: 'Tabs', expectedText: 'Home' },
+  { routeName: 'Home', expectedText: 'Home' },
+
+  // Properties
+  { routeName: 'Portfolio', expectedText: 'Portfolio' },
+  { routeName: 'MyProperties', expectedText: 'My Properties' },
+
+  // Visits
+  { routeName: 'Agenda', expectedText: 'Agenda' },
+
+  // Earnings
+  { routeName: 'Earnings', expectedText: 'Earnings' },
+];
+
+function getRegisteredRouteNames({ routeNames, routes }) {
+  const nestedStates = routes.map((route) => route.state).filter(Boolean);
+  return [...routeNames, ...nestedStates.flatMap(getRegisteredRouteNames)];
+}
+
+describe.each([
+  { role: 'signed out', accountName: undefined, screens: SIGNED_OUT_SCREENS },
+  { role: 'applicant', accountName: 'training', screens: APPLICANT_SCREENS },
+  { role: 'partner', accountName: 'partner', screens: PARTNER_SCREENS },
+])('$role', ({ accountName, screens }) => {
+  test.each(screens)('$routeName renders', async ({ routeName, expectedText, getParams }) => {
+    await renderApp(accountName);
+
+    await navigateTo(routeName, getParams?.(fakeApi.state));
+
+    await waitFor(() => expect(screen.queryAllByLabelText('Loading')).toHaveLength(0));
+    expect(await screen.findAllByText(expectedText)).not.toHaveLength(0);
+    expect(screen.queryByText(/Something went wrong|We couldn't load this/)).not.toBeOnTheScreen();
+  });
+
+  test('every registered route is listed in this file', async () => {
+    const listedRouteNames = screens.map(({ routeName }) => routeName);
+
+    await renderApp(accountName);
+
+    const registeredRouteNames = getRegisteredRouteNames(navigationRef.getRootState());
+    expect(registeredRouteNames.filter((name) => !listedRouteNames.includes(name))).toEqual([]);
+  });
+});
