@@ -17,6 +17,8 @@ async def reserve_concurrently(start_server):
 
     async def send_reservations(reservations):
         async with httpx.AsyncClient(base_url=server.url, timeout=60) as client:
+            # Fills the connection pools. Otherwise one reservation finishes while the others still connect.
+            await asyncio.gather(*(client.get("/health") for _ in range(50)))
             requests = [
                 client.post("/assignments", json={"propertyId": str(property_.id)}, headers=headers)
                 for headers, property_ in reservations
