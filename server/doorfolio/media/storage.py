@@ -11,11 +11,6 @@ from doorfolio.config import get_settings
 from doorfolio.media.images import ImageSize
 
 
-def build_photo_url(photo_id: UUID, size: ImageSize) -> str:
-    """Return the path at which the media router serves the file."""
-    return f"/media/photos/{photo_id}/{size}.webp"
-
-
 def build_photo_path(photo_id: UUID, size: ImageSize) -> Path:
     # Sharding by the first byte of photo_id keeps each directory listing small.
     return get_settings().media_directory / "photos" / photo_id.hex[:2] / f"{photo_id}-{size}.webp"

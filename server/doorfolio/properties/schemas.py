@@ -7,8 +7,7 @@ from pydantic import AfterValidator, Field, StringConstraints, computed_field
 
 from doorfolio.config import get_settings
 from doorfolio.fields import Amount, JsonDecimal, Name, Notes, Omittable, PositiveAmount, constrain_text
-from doorfolio.media.images import ImageSize
-from doorfolio.media.storage import build_photo_url
+from doorfolio.media.schemas import PropertyImage, build_property_image
 from doorfolio.models.property import PropertyStatus
 from doorfolio.pagination import PageQuery, PageResponse
 from doorfolio.payouts.schedule import calculate_amount
@@ -91,24 +90,6 @@ class PropertyUpdate(RequestModel):
     status: Omittable[PropertyStatus] = None
 
 
-class PropertyImage(ResponseModel):
-    """The sizes of one photo, as paths on this server."""
-
-    id: UUID
-
-    @computed_field
-    def thumbnail_url(self) -> str:
-        return build_photo_url(self.id, ImageSize.THUMBNAIL)
-
-    @computed_field
-    def card_url(self) -> str:
-        return build_photo_url(self.id, ImageSize.CARD)
-
-    @computed_field
-    def full_url(self) -> str:
-        return build_photo_url(self.id, ImageSize.FULL)
-
-
 class EstimatedEarnings(ResponseModel):
     """What a lease at the listed rent would pay at the current rates."""
 
@@ -139,11 +120,11 @@ class PublicProperty(ResponseModel):
 
     @computed_field
     def photos(self) -> list[str]:
-        return [build_photo_url(photo_id, ImageSize.FULL) for photo_id in self.photo_ids]
+        return [build_property_image(photo_id)["full_url"] for photo_id in self.photo_ids]
 
     @computed_field
     def images(self) -> list[PropertyImage]:
-        return [PropertyImage(id=photo_id) for photo_id in self.photo_ids]
+        return [build_property_image(photo_id) for photo_id in self.photo_ids]
 
 
 class PropertyResponse(PublicProperty):
