@@ -46,3 +46,10 @@ jest.mock('zustand', () => ({
   ...jest.requireActual('zustand'),
   create: require('./stores').createResettableStore,
 }));
+
+// Jest's asset transformer replaces each bundled file with a number, so there is nothing to read.
+jest.mock('../../src/services/deviceFiles', () => ({
+  ...jest.requireActual('../../src/services/deviceFiles'),
+  readAssetBytes: jest.fn(),
+  readAssetText: jest.fn(async () => '<!doctype html>'),
+}));

@@ -20,8 +20,18 @@ const PARTNER_SCREENS = [
   { routeName: 'Home', expectedText: 'Home' },
 
   // Properties
-  { routeName: 'Portfolio', expectedText: 'Portfolio' },
-  { routeName: 'MyProperties', expectedText: 'My Properties' },
+  { routeName: 'Portfolio', expectedText: '3 available in Helsinki' },
+  { routeName: 'MyProperties', expectedText: '2 of 30 properties' },
+  {
+    routeName: 'PropertyDetail',
+    expectedText: 'Upcoming visits',
+    getParams: (state) => ({ propertyId: state.assignments[0].propertyId }),
+  },
+  {
+    routeName: 'PropertyMap',
+    expectedText: 'Kallio, Helsinki',
+    getParams: (state) => ({ propertyId: state.properties[0].id }),
+  },
 
   // Visits
   { routeName: 'Agenda', expectedText: 'Agenda' },

@@ -70,6 +70,8 @@ const CASES = [
   ['PATCH /agents/me', 403, () => ({ body: { iban: null, currentPassword: 'wrong' } })],
 
   ['GET /properties', 200],
+  ['GET /properties/count', 200],
+  ['GET /properties/filter-options', 200],
   ['GET /properties/:id', 200, () => ({ id: getAvailablePropertyId() })],
   ['GET /properties/:id', 404],
 

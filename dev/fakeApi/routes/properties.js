@@ -19,6 +19,25 @@ function listProperties({ state, query }) {
   return { body: buildPage(properties, query) };
 }
 
+function countProperties({ state, query }) {
+  return { body: { count: filterPortfolio(state, query).length } };
+}
+
+function getFilterOptions({ state }) {
+  const properties = filterPortfolio(state, {});
+  const getValues = (fieldName) => [...new Set(properties.map((property) => property[fieldName]))];
+  const rents = getValues('rent').sort((first, second) => first - second);
+  return {
+    body: {
+      districts: getValues('district').sort(),
+      rooms: getValues('rooms').sort((first, second) => first - second),
+      rentMin: rents.at(0) ?? null,
+      rentMax: rents.at(-1) ?? null,
+      currency: properties[0]?.currency ?? null,
+    },
+  };
+}
+
 function getProperty({ state, agent, params }) {
   const isAssigned = ({ id }) =>
     state.assignments.some(({ agentId, propertyId }) => agentId === agent.id && propertyId === id);
@@ -30,5 +49,7 @@ function getProperty({ state, agent, params }) {
 
 export const propertyRoutes = {
   'GET /properties': { access: 'partner', handle: listProperties },
+  'GET /properties/count': { access: 'partner', handle: countProperties },
+  'GET /properties/filter-options': { access: 'partner', handle: getFilterOptions },
   'GET /properties/:id': { access: 'partner', handle: getProperty },
 };
