@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { execa } from 'execa';
 
+import { EXPO_ENVIRONMENT } from './expo.js';
 import { BUILD_DIRECTORY, PREVIEW_DIRECTORY, ROOT_DIRECTORY } from './paths.js';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'preview');
@@ -33,7 +34,7 @@ export async function exportPreview() {
       ['export', '--platform=web', `--output-dir=${OUTPUT_DIRECTORY}`, '--no-minify'],
       {
         cwd: PREVIEW_DIRECTORY,
-        env: { EXPO_NO_TELEMETRY: '1', EXPO_OFFLINE: '1' },
+        env: EXPO_ENVIRONMENT,
         preferLocal: true,
       },
     );

@@ -3,26 +3,19 @@ import pWaitFor from 'p-wait-for';
 
 const READINESS_POLLING = { interval: 200, timeout: 180_000 };
 
-function spawnService({ name, file, args, cwd, env }, output) {
-  const subprocess = execa(file, args, {
+function spawnService({ name, file, args, cwd, env, isInteractive }, output) {
+  function* writePrefixedLine(line) {
+    output.write(`[${name}] ${line}\n`);
+  }
+
+  return execa(file, args, {
     cwd,
     env,
     preferLocal: true,
-    stdin: 'ignore',
-    all: true,
+    stdio: isInteractive ? 'inherit' : ['ignore', writePrefixedLine, writePrefixedLine],
     buffer: false,
     reject: false,
   });
-
-  async function forwardOutputUntilExit() {
-    for await (const line of subprocess.iterable({ from: 'all' })) {
-      output.write(`[${name}] ${line}\n`);
-    }
-    const { exitCode } = await subprocess;
-    return { name, exitCode };
-  }
-
-  return { subprocess, exit: forwardOutputUntilExit() };
 }
 
 function isReady({ readinessUrl }) {
@@ -34,13 +27,12 @@ function isReady({ readinessUrl }) {
 
 /** Starts one process per definition and writes their output, prefixed by name, to `output`. */
 export function startServices(definitions, output) {
-  const services = definitions.map((definition) => spawnService(definition, output));
-  const exits = services.map(({ exit }) => exit);
+  const subprocesses = definitions.map((definition) => spawnService(definition, output));
   const pollingController = new AbortController();
 
   async function rejectOnFirstExit() {
-    const { name, exitCode } = await Promise.race(exits);
-    throw new Error(`The service name=${name} stopped with exitCode=${exitCode}.`);
+    const { command, exitCode } = await Promise.race(subprocesses);
+    throw Object.assign(new Error(`Stopped with exitCode=${exitCode}: ${command}`), { exitCode });
   }
 
   function waitUntilReady() {
@@ -51,8 +43,8 @@ export function startServices(definitions, output) {
 
   async function stopAll() {
     pollingController.abort();
-    services.forEach(({ subprocess }) => subprocess.kill());
-    await Promise.all(exits);
+    subprocesses.forEach((subprocess) => subprocess.kill());
+    await Promise.all(subprocesses);
   }
 
   return { rejectOnFirstExit, waitUntilReady, stopAll };
