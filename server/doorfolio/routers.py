@@ -27,6 +27,8 @@ from doorfolio.visits.operations_router import router as visits_operations_route
 from doorfolio.visits.router import router as visits_router
 
 ROUTERS = [
+    # Routes are matched in order, so the most requested come first.
+    visits_router,
     access_codes_operations_router,
     access_codes_router,
     agents_operations_router,
@@ -53,5 +55,4 @@ ROUTERS = [
     training_page_router,
     training_router,
     visits_operations_router,
-    visits_router,
 ]
