@@ -22,8 +22,9 @@ from doorfolio.models.access_code import AccessCode, RevocationReason
 from doorfolio.models.account import AccountSession
 from doorfolio.models.property import Property
 from doorfolio.models.visit import Visit, VisitStatus
+from doorfolio.properties.locking import select_property_for_update
 from doorfolio.visits.errors import VisitNotScheduledError
-from doorfolio.visits.queries import get_visit, lock_property, lock_visit, require_visitable_property
+from doorfolio.visits.queries import get_visit, lock_visit, require_visitable_property
 
 REFRESH_LIMIT = 3
 
@@ -47,13 +48,12 @@ async def authorize_request(db_session: AsyncSession, request: CodeRequest) -> t
         raise UnauthenticatedError("session has ended")
 
     visit = await get_visit(db_session, request.agent_id, request.visit_id)
-    await lock_property(db_session, visit.property_id)
+    visited_property = await select_property_for_update(db_session, visit.property_id)
     await lock_visit(db_session, visit)
 
     if visit.status is not VisitStatus.SCHEDULED:
         raise VisitNotScheduledError(f"visit has status={visit.status}")
     await require_visitable_property(db_session, visit.agent_id, visit.property_id)
-    visited_property = await db_session.get_one(Property, visit.property_id)
     if visited_property.lock_id is None:
         raise PropertyHasNoLockError(f"property_id={visit.property_id} has no lock_id")
     require_open_request_window(visit, get_current_time())

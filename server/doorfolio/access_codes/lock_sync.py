@@ -86,25 +86,32 @@ async def send_revocation(sent_code: AccessCode) -> None:
 
 async def send_window(sent_code: AccessCode) -> str:
     """Put the code on the lock, record the confirmed window, and return the digits."""
-    digits = await lock_client.put_code(sent_code)
-    async with open_db_session() as db_session:
-        code = await select_code_for_update(db_session, sent_code.id)
-        if code.revoked_at is None:
-            await record_confirmed_window(db_session, code, sent_code)
+    try:
+        digits = await lock_client.put_code(sent_code)
+    except LockServiceUnavailableError:
+        await record_sent_window(sent_code, is_confirmed=False)
+        raise
+    await record_sent_window(sent_code, is_confirmed=True)
     return digits
 
 
-async def record_confirmed_window(db_session: AsyncSession, code: AccessCode, sent_code: AccessCode) -> None:
-    """`code` is the locked row; `sent_code` is the same row as it was before the lock service call."""
-    if code.confirmed_valid_to != sent_code.valid_to:
-        code.confirmed_valid_to = sent_code.valid_to
-        await publish_code_changed(db_session, code)
+async def record_sent_window(sent_code: AccessCode, *, is_confirmed: bool) -> None:
+    """`sent_code` is the row as it was before the lock service call, during which it can have changed."""
+    async with open_db_session() as db_session:
+        code = await select_code_for_update(db_session, sent_code.id)
+        if code.revoked_at is not None:
+            return
+        if code.valid_to != sent_code.valid_to:
+            # The outdated window can have reached the lock after the current one, even if the call failed.
+            schedule_lock_sync(db_session, code)
+        if not is_confirmed:
+            return
 
-    if code.lock_sync_version == sent_code.lock_sync_version:
-        code.lock_sync_due_at = None
-    elif code.valid_to != sent_code.valid_to:
-        # The outdated window can have reached the lock after the current one.
-        schedule_lock_sync(db_session, code)
+        if code.lock_sync_version == sent_code.lock_sync_version:
+            code.lock_sync_due_at = None
+        if code.confirmed_valid_to != sent_code.valid_to:
+            code.confirmed_valid_to = sent_code.valid_to
+            await publish_code_changed(db_session, code)
 
 
 async def claim_due_code_ids() -> Sequence[UUID]:

@@ -18,7 +18,7 @@ from doorfolio.config import get_settings
 from doorfolio.database import open_db_session
 from doorfolio.models.access_code import AccessCode, RevocationReason
 from doorfolio.models.visit import Visit
-from doorfolio.visits.queries import lock_property
+from doorfolio.properties.locking import select_property_for_update
 
 # How long after the lock service timeout a pending code counts as abandoned by its worker.
 PENDING_GRACE_PERIOD = timedelta(seconds=15)
@@ -42,7 +42,7 @@ async def revoke_agent_codes(db_session: AsyncSession, agent_id: UUID, reason: R
 async def revoke_property_codes(
     db_session: AsyncSession, property_id: UUID, reason: RevocationReason
 ) -> None:
-    await lock_property(db_session, property_id)
+    await select_property_for_update(db_session, property_id)
     await revoke_codes(db_session, AccessCode.property_id == property_id, reason)
 
 

@@ -7,7 +7,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.errors import NotFoundError
 from doorfolio.models.assignment import VISITABLE_STATES, Assignment
-from doorfolio.models.property import Property
 from doorfolio.models.visit import Visit
 from doorfolio.pagination import Page, fetch_page
 from doorfolio.visits.errors import PropertyNotVisitableError
@@ -19,13 +18,6 @@ async def get_visit(db_session: AsyncSession, agent_id: UUID, visit_id: UUID) ->
     if visit is None:
         raise NotFoundError(f"visit_id={visit_id} does not exist")
     return visit
-
-
-async def lock_property(db_session: AsyncSession, property_id: UUID) -> None:
-    """Keep the property's assignment state and `lock_id` from changing until the transaction ends."""
-    await db_session.execute(
-        select(Property.id).where(Property.id == property_id).with_for_update(key_share=True)
-    )
 
 
 async def lock_visit(db_session: AsyncSession, visit: Visit) -> None:

@@ -14,9 +14,15 @@ from doorfolio.errors import NotFoundError
 from doorfolio.events.publisher import EventType, publish_agent_event
 from doorfolio.models.access_code import RevocationReason
 from doorfolio.models.visit import DeletedVisit, Visit, VisitStatus
+from doorfolio.properties.locking import select_property_for_update
 from doorfolio.visits import rules
-from doorfolio.visits.errors import VersionConflictError, VisitOverlapError, VisitStartedError
-from doorfolio.visits.queries import get_visit, lock_property, lock_visit, require_visitable_property
+from doorfolio.visits.errors import (
+    PropertyNotVisitableError,
+    VersionConflictError,
+    VisitOverlapError,
+    VisitStartedError,
+)
+from doorfolio.visits.queries import get_visit, lock_visit, require_visitable_property
 from doorfolio.visits.schemas import VisitCreate, VisitUpdate
 
 BLOCKING_STATUSES = (VisitStatus.SCHEDULED, VisitStatus.DONE)
@@ -37,7 +43,7 @@ async def create_visit(db_session: AsyncSession, agent_id: UUID, body: VisitCrea
         status=VisitStatus.SCHEDULED,
         **body.model_dump(exclude={"id", "queued_at"}),
     )
-    await lock_property(db_session, visit.property_id)
+    await lock_requested_property(db_session, visit.property_id)
     await require_bookable(db_session, visit)
 
     db_session.add(visit)
@@ -58,7 +64,7 @@ async def find_replayed_visit(db_session: AsyncSession, agent_id: UUID, visit_id
 async def update_visit(db_session: AsyncSession, agent_id: UUID, visit_id: UUID, body: VisitUpdate) -> Visit:
     await select_active_agent_for_update(db_session, agent_id)
     visit = await get_visit(db_session, agent_id, visit_id)
-    await lock_property(db_session, body.property_id or visit.property_id)
+    await lock_requested_property(db_session, body.property_id or visit.property_id)
     await lock_visit(db_session, visit)
 
     requested_values = body.model_dump(exclude_unset=True, exclude={"expected_version", "queued_at"})
@@ -80,6 +86,14 @@ async def update_visit(db_session: AsyncSession, agent_id: UUID, visit_id: UUID,
     await record_change(db_session, visit)
     await update_access_codes(db_session, visit, changes.keys())
     return visit
+
+
+async def lock_requested_property(db_session: AsyncSession, property_id: UUID) -> None:
+    """Keep the property's assignment from changing state until the transaction ends."""
+    try:
+        await select_property_for_update(db_session, property_id)
+    except NotFoundError as error:
+        raise PropertyNotVisitableError(error.detail) from error
 
 
 async def require_bookable(db_session: AsyncSession, visit: Visit) -> None:
@@ -135,7 +149,7 @@ async def cancel_property_visits(db_session: AsyncSession, property_id: UUID) ->
 
     Also revokes all of the property's codes, including those of ended and done visits.
     """
-    await lock_property(db_session, property_id)
+    await select_property_for_update(db_session, property_id)
     unfinished_visits = (
         select(Visit)
         .where(

@@ -1,5 +1,9 @@
+from contextlib import suppress
 from datetime import datetime, timedelta
+from unittest.mock import Mock
 
+from doorfolio.access_codes import lock_client
+from doorfolio.access_codes.errors import LockServiceUnavailableError
 from doorfolio.access_codes.lock_sync import retry_lock_syncs, send_window, wait_for_lock_sync_tasks
 from doorfolio.models.access_code import AccessCode
 from tests.factories.rows import select_rows
@@ -92,5 +96,21 @@ async def test_outdated_window_that_arrives_last_is_corrected(agent_client, visi
     await wait_for_lock_sync_tasks()
 
     await send_window(outdated_code)
+
+    assert not await lock_service.accepts_code(issued_code["code"], at=visit.start + timedelta(minutes=30))
+
+
+async def test_outdated_window_whose_reply_is_lost_is_corrected(
+    agent_client, visit, issued_code, lock_service, monkeypatch
+):
+    [outdated_code] = await select_rows(AccessCode)
+    await patch_visit(agent_client, visit, durationMin=15)
+    await wait_for_lock_sync_tasks()
+    monkeypatch.setattr(
+        lock_client, "parse_digits", Mock(side_effect=LockServiceUnavailableError("no reply"))
+    )
+
+    with suppress(LockServiceUnavailableError):
+        await send_window(outdated_code)
 
     assert not await lock_service.accepts_code(issued_code["code"], at=visit.start + timedelta(minutes=30))
