@@ -13,6 +13,7 @@ from doorfolio.auth.rate_limits import delete_expired_rate_limit_counters
 from doorfolio.auth.sessions import delete_expired_sessions
 from doorfolio.clock import get_current_time
 from doorfolio.mail.service import delete_expired_mail, send_queued_mail
+from doorfolio.notifications.reminders import synchronize_visit_reminders
 from doorfolio.notifications.service import delete_expired_notifications
 from doorfolio.payouts.generation import generate_due_payout_lines
 from doorfolio.security.password_reset import delete_expired_reset_codes
@@ -37,6 +38,7 @@ JOBS = [
     PeriodicJob(delete_expired_telemetry, timedelta(hours=1)),
     PeriodicJob(send_queued_mail, timedelta(seconds=10)),
     PeriodicJob(delete_expired_mail, timedelta(hours=1)),
+    PeriodicJob(synchronize_visit_reminders, timedelta(seconds=15)),
     PeriodicJob(delete_expired_notifications, timedelta(hours=1)),
     PeriodicJob(generate_due_payout_lines, timedelta(minutes=1)),
 ]

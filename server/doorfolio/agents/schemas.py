@@ -7,11 +7,9 @@ from pydantic import AfterValidator, Field, StrictBool, StrictInt, field_validat
 from doorfolio.agents.iban import normalize_iban
 from doorfolio.auth.schemas import Password
 from doorfolio.fields import Clearable, Email, Name, Notes, Omittable, Phone, constrain_text
-from doorfolio.models.agent import AgentStatus
+from doorfolio.models.agent import MAX_REMINDER_LEAD_MINUTES, AgentStatus
 from doorfolio.pagination import PageQuery, PageResponse
 from doorfolio.schemas import RequestModel, ResponseModel
-
-MAX_REMINDER_LEAD_MINUTES = 24 * 60
 
 Iban = Annotated[
     str, constrain_text(max_length=80), AfterValidator(normalize_iban), Field(examples=["NL92TEST0000123456"])

@@ -9,6 +9,8 @@ from doorfolio.models.account import Account
 from doorfolio.models.base import Base, CreationTime, UuidPrimaryKey, build_enum_type
 from doorfolio.text import build_city_key
 
+MAX_REMINDER_LEAD_MINUTES = 24 * 60
+
 
 class AgentStatus(StrEnum):
     APPLIED = auto()

@@ -12,7 +12,11 @@ from doorfolio.database import get_engine, open_db_session
 from doorfolio.events.publisher import Event, EventType, publish_agent_event, publish_event
 from doorfolio.models.account import AccountSession
 from doorfolio.models.agent import Agent
+from doorfolio.models.notification import Notification
+from doorfolio.notifications.reminders import synchronize_visit_reminders
 from tests.factories.accounts import build_auth_headers, create_account, create_agent, create_token
+from tests.factories.rows import select_rows
+from tests.factories.visits import create_visit, get_time_from_now
 from tests.support.databases import drop_connections
 from tests.support.live_server import LiveServer, find_free_port
 
@@ -204,3 +208,14 @@ async def test_resync_closes_a_socket_whose_session_ended_without_an_event(
     await drop_connections(database_url)
 
     assert [await receive_close_code(socket) for socket in sockets] == [4401] * 2
+
+
+async def test_due_reminder_is_sent_as_an_event(subscribe_agent, agent, assignment):
+    socket = await subscribe_agent(agent)
+    await create_visit(assignment, start=get_time_from_now(minutes=20))
+
+    await synchronize_visit_reminders()
+
+    message = await receive_message(socket)
+    [reminder] = await select_rows(Notification)
+    assert message == {"type": "notification_created", "id": str(reminder.id)}
