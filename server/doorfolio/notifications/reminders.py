@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from sqlalchemy import Interval, delete, exists, func, literal, select
+from sqlalchemy import delete, exists, func, literal, select
 from sqlalchemy.dialects.postgresql import array, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,8 +14,6 @@ from doorfolio.models.notification import IS_VISIT_REMINDER, Notification, Notif
 from doorfolio.models.property import Property
 from doorfolio.models.visit import Visit, VisitStatus
 from doorfolio.notifications.service import publish_notifications_changed
-
-ONE_MINUTE = timedelta(minutes=1)
 
 
 async def synchronize_visit_reminders() -> None:
@@ -53,6 +51,7 @@ async def create_due_reminders(db_session: AsyncSession, now: datetime) -> None:
         Notification.start == Visit.start,
         Notification.visit_id == Visit.id,
     )
+    minutes_until_start = func.extract("epoch", Visit.start - now) / 60
     due_reminders = (
         select(
             func.gen_random_uuid().label("id"),
@@ -68,8 +67,8 @@ async def create_due_reminders(db_session: AsyncSession, now: datetime) -> None:
         .join_from(Visit, Property)
         .where(
             Visit.start > now,
-            Visit.start <= now + MAX_REMINDER_LEAD_MINUTES * ONE_MINUTE,
-            Visit.start - now <= literal(ONE_MINUTE, Interval) * Agent.reminder_lead_minutes,
+            Visit.start <= now + timedelta(minutes=MAX_REMINDER_LEAD_MINUTES),
+            minutes_until_start <= Agent.reminder_lead_minutes,
             Visit.status == VisitStatus.SCHEDULED,
             Agent.status == AgentStatus.ACTIVE,
             Agent.notify_visit_reminders,

@@ -1,12 +1,10 @@
 import json
 from collections import Counter
 from datetime import datetime, timedelta
-from functools import cache
 from zoneinfo import ZoneInfo
 
 import pytest
 
-from dev.seed import properties
 from dev.seed.paths import LOGINS_PATH
 from dev.seed.sample_data import seed_if_empty
 from doorfolio.clock import get_current_date, get_current_time
@@ -34,7 +32,6 @@ BOUNDARY_TIMES = {
 }
 
 at_boundary_times = pytest.mark.parametrize("seed_time", BOUNDARY_TIMES.values(), ids=list(BOUNDARY_TIMES))
-encode_picture_once = cache(properties.encode_picture)
 
 
 @pytest.fixture
@@ -43,10 +40,9 @@ def seed_time():
 
 
 @pytest.fixture
-async def sample_data(seed_time, time_machine, override_settings, monkeypatch):
+async def sample_data(seed_time, time_machine, override_settings):
     time_machine.move_to(seed_time.timestamp())
     override_settings(time_zone=seed_time.tzinfo)
-    monkeypatch.setattr(properties, "encode_picture", encode_picture_once)
     async with open_db_session() as db_session:
         await seed_if_empty(db_session)
 
