@@ -1,6 +1,7 @@
 import './setUpRendering';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
@@ -51,6 +52,8 @@ beforeEach(() => {
 });
 
 afterAll(() => {
+  // The clock now moves back, and a throttled cache write would wait for it to catch up.
+  jest.spyOn(timeoutManager, 'setTimeout').mockReturnValue(0);
   jest.useRealTimers();
   fakeApi.close();
 });

@@ -34,7 +34,13 @@ const PARTNER_SCREENS = [
   },
 
   // Visits
-  { routeName: 'Agenda', expectedText: 'Agenda' },
+  { routeName: 'Agenda', expectedText: 'Today · 2 visits' },
+  { routeName: 'VisitForm', expectedText: 'Save visit' },
+  {
+    routeName: 'VisitDetail',
+    expectedText: 'How did it go?',
+    getParams: (state) => ({ visitId: state.visits[0].id }),
+  },
 
   // Earnings
   { routeName: 'Earnings', expectedText: 'Earnings' },

@@ -2,17 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import EmptyState from '../../../components/EmptyState';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 import SectionHeader from '../../../components/SectionHeader';
 import { useNow } from '../../../hooks/useNow';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
-import { SHADOWS } from '../../../styles/theme';
 import { formatRelativeDay } from '../../../utils/dateFormat';
 import { buildAgendaItems } from '../agendaRules';
 import FailedVisitCard from './FailedVisitCard';
+import FloatingButton from './FloatingButton';
 import OtherFailuresNotice from './OtherFailuresNotice';
 import VisitRow from './VisitRow';
 
@@ -77,7 +76,7 @@ export default function AgendaList({ days, onRefresh, onShowDay, onNewVisit }) {
         ListHeaderComponent={failuresNotice}
         contentContainerClassName="px-4 pb-24 pt-3"
       />
-      <Button {...newVisitAction} style={SHADOWS.floating} className="absolute bottom-8 right-4" />
+      <FloatingButton {...newVisitAction} />
     </>
   );
 }

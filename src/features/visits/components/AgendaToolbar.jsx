@@ -5,24 +5,32 @@ import { View } from 'react-native';
 import IconButton from '../../../components/IconButton';
 import SegmentedControl from '../../../components/SegmentedControl';
 import Text from '../../../components/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatDate } from '../../../utils/dateFormat';
 
 const VIEWS = ['day', 'week'];
 
 export default function AgendaToolbar({ date, view, onDateChange, onViewChange }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
 
   return (
-    <View className="flex-row flex-wrap items-center justify-between">
-      <View className="-ml-3 flex-row items-center">
+    <View className="flex-row items-center justify-between">
+      <View className="-ml-3 max-w-[232px] flex-1 flex-row items-center">
         <IconButton
           icon="chevron-left"
           label={t('visits.agenda.previousWeek')}
           onPress={() => onDateChange(addWeeks(date, -1))}
         />
-        {/* The minimum width keeps Next week under the thumb when the month changes. */}
-        <Text variant="heading" aria-live="polite" className="-mx-1 min-w-[90px] text-center">
-          {formatDate(date, 'shortMonthYear')}
+        {/* The fixed width keeps Next week under the thumb when the month changes. */}
+        <Text
+          variant="heading"
+          aria-live="polite"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          className="-mx-2 flex-1 text-center"
+        >
+          {formatDate(date, isNarrow ? 'shortMonthYear' : 'monthYear')}
         </Text>
         <IconButton
           icon="chevron-right"

@@ -11,7 +11,7 @@ import { getAccessWindowStart, hasStarted } from '../visitRules';
 import ConfirmedActionButton from './ConfirmedActionButton';
 import OutcomeSheet from './OutcomeSheet';
 
-const BUTTON_CLASS_NAME = 'grow basis-[156px]';
+const BUTTON_CLASS_NAME = 'min-w-[156px] grow';
 
 function ScheduledActions({ visit, now, onChooseOutcome }) {
   const { t } = useTranslation();
@@ -59,13 +59,13 @@ function DoneActions({ visit, onChooseOutcome }) {
         label={t('visits.outcome.change')}
         variant="secondary"
         onPress={onChooseOutcome}
-        className="grow"
+        className={BUTTON_CLASS_NAME}
       />
       <Button
         label={t('visits.form.notesTitle')}
         variant="secondary"
         onPress={() => navigation.navigate('VisitForm', { visitId: visit.id })}
-        className="grow"
+        className={BUTTON_CLASS_NAME}
       />
     </View>
   );

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import Text from '../../../components/Text';
+import { formatDate } from '../../../utils/dateFormat';
 
 /** A header button drawn as a calendar page with the day of the month. */
 export default function TodayButton({ today, onPress }) {
@@ -10,7 +11,7 @@ export default function TodayButton({ today, onPress }) {
   return (
     <Pressable
       role="button"
-      aria-label={t('common.today')}
+      aria-label={t('visits.agenda.today', { date: formatDate(today, 'dayMonth') })}
       onPress={onPress}
       className="h-target w-target items-center justify-center active:opacity-60"
     >

@@ -12,8 +12,9 @@ import PhoneField from '../../../components/PhoneField';
 import TextField from '../../../components/TextField';
 import { useNow } from '../../../hooks/useNow';
 import { useAssignments } from '../../assignments/hooks/useAssignments';
-import { useSaveVisit } from '../hooks/useSaveVisit';
+import { useVisitMutation } from '../hooks/useVisitMutation';
 import { useVisits } from '../hooks/useVisits';
+import { saveVisit } from '../queue/saveVisit';
 import {
   buildDraftVisit,
   getEligibleProperties,
@@ -36,7 +37,7 @@ export default function VisitForm({ visit, params }) {
   const scrollRef = useRef(null);
   const { data: visits = [] } = useVisits();
   const { data: assignments = [] } = useAssignments();
-  const saveMutation = useSaveVisit(t('visits.form.saved'));
+  const saveMutation = useVisitMutation(saveVisit, t('visits.form.saved'));
 
   const [visitId] = useState(() => (visit && !isDeletedOnServer(visit) ? visit.id : randomUUID()));
   const [initialVisit] = useState(() =>

@@ -3,12 +3,14 @@ import { View } from 'react-native';
 
 import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatDate, formatRelativeDay } from '../../../utils/dateFormat';
 import { isBooked } from '../visitRules';
 import { formatVisitTimeRange, getPillProps, getSyncState, getVisitState } from '../visitText';
 
 export default function VisitHeading({ visit, now }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
 
   const date = formatDate(visit.start, 'weekdayLongDate');
   const relativeDay = formatRelativeDay(visit.start, now, 'weekdayLongDate');
@@ -26,7 +28,7 @@ export default function VisitHeading({ visit, now }) {
           {formatVisitTimeRange(visit)}
         </Text>
       </View>
-      <View className="items-start gap-1">
+      <View className={`gap-1.5 ${isNarrow ? 'shrink flex-row flex-wrap' : 'items-end'}`}>
         {states.map((state) => (
           <Pill key={state} {...getPillProps(state, visit, now)} />
         ))}

@@ -6,7 +6,8 @@ import BackButton from '../../../components/BackButton';
 import FormScreen from '../../../components/FormScreen';
 import ScreenIntroduction from '../../../components/ScreenIntroduction';
 import { useNow } from '../../../hooks/useNow';
-import { useSaveVisit } from '../hooks/useSaveVisit';
+import { useVisitMutation } from '../hooks/useVisitMutation';
+import { saveVisit } from '../queue/saveVisit';
 import { getTypedVisit } from '../visitFormRules';
 import { visitNotesSchema } from '../visitSchemas';
 import { formatDayAndTime } from '../visitText';
@@ -16,7 +17,7 @@ import NotesField from './NotesField';
 export default function VisitNotesForm({ visit }) {
   const { t } = useTranslation();
   const now = useNow();
-  const saveMutation = useSaveVisit(t('visits.form.notesSaved'));
+  const saveMutation = useVisitMutation(saveVisit, t('visits.form.notesSaved'));
   const form = useForm({
     resolver: joiResolver(visitNotesSchema),
     defaultValues: { notes: getTypedVisit(visit).notes ?? '' },

@@ -5,7 +5,6 @@ import { Pressable, View } from 'react-native';
 import Icon from '../../../components/Icon';
 import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
-import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useNow } from '../../../hooks/useNow';
 import { formatRelativeDay, formatTime } from '../../../utils/dateFormat';
 import { useAssignedProperty } from '../hooks/useAssignedProperty';
@@ -20,11 +19,10 @@ export default function VisitRow({ visit, hasDate = false, hasAddress = true }) 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const isNarrow = useIsNarrow();
   const property = useAssignedProperty(visit.propertyId);
 
   const state = getSyncState(visit) ?? getVisitState(visit, now);
-  const pill = state === 'scheduled' ? null : <Pill {...getPillProps(state, visit, now)} />;
+  const hasPill = state !== 'scheduled';
 
   return (
     <Pressable
@@ -43,23 +41,26 @@ export default function VisitRow({ visit, hasDate = false, hasAddress = true }) 
       <View
         className={`-ml-1 w-[3px] self-stretch rounded-full ${blocksTime(visit) ? 'bg-accent' : 'bg-input-border'}`}
       />
-      <View className="flex-1">
-        <Text variant="strong" numberOfLines={2}>
-          {visit.prospectName}
-        </Text>
-        {hasDate && (
-          <Text variant="caption" color="secondary">
-            {formatRelativeDay(visit.start, now)}
+      {/* The pill wraps under the texts when it would squeeze them. */}
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-1.5">
+        <View className="shrink">
+          <Text variant="strong" numberOfLines={2}>
+            {visit.prospectName}
           </Text>
-        )}
-        {hasAddress && property && (
-          <Text variant="caption" color="secondary" numberOfLines={2}>
-            {property.addressLine}
-          </Text>
-        )}
-        {isNarrow && pill && <View className="mt-1.5 flex-row">{pill}</View>}
+          {hasDate && (
+            <Text variant="caption" color="secondary">
+              {formatRelativeDay(visit.start, now)}
+            </Text>
+          )}
+          {hasAddress && property && (
+            <Text variant="caption" color="secondary" numberOfLines={2}>
+              {property.addressLine}
+            </Text>
+          )}
+        </View>
+        {hasPill && <Pill {...getPillProps(state, visit, now)} />}
       </View>
-      {!isNarrow && pill ? pill : <Icon name="chevron-right" color="tertiary" />}
+      {!hasPill && <Icon name="chevron-right" color="tertiary" />}
     </Pressable>
   );
 }

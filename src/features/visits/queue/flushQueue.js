@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import compact from 'lodash/compact';
 
 import { storeQueryCache } from '../../../config/queryPersistence';
 import { ignoreNotFound } from '../../../services/apiClient';
@@ -42,8 +43,10 @@ async function recordSuccess(accountId, queryClient, write, savedVisit) {
 }
 
 async function recordRefusal(accountId, queryClient, write, error) {
-  // The agent resolves the failure against the server's current visit and version.
-  if (isSignedIn(accountId)) await refetchVisit(queryClient, write.visit.id);
+  // The agent resolves the failure against the server's current visits and versions.
+  for (const visitId of compact([write.visit.id, error.body.conflictingVisitId])) {
+    if (isSignedIn(accountId)) await refetchVisit(queryClient, visitId);
+  }
   const refusal = { ...error.body, code: error.code };
   return updateWrites(accountId, (writes) => failWrite(writes, write, refusal));
 }

@@ -3,9 +3,12 @@ import pick from 'lodash/pick';
 
 import { hasFailedFormWrite } from '../failureRules';
 import { getChangedFields, isDeletedOnServer } from '../visitRules';
-import { useVisitMutation } from './useVisitMutation';
 
-function saveVisit(actions, { visitId, visit, fields }) {
+/**
+ * Queues a form's `fields`. `visit` is the visit as the form opened it, or null for a new one, which
+ * takes `visitId`. An edit sends only the fields that changed.
+ */
+export function saveVisit(actions, { visitId, visit, fields }) {
   if (!visit) return actions.createVisit(visitId, fields);
   if (isDeletedOnServer(visit)) return actions.recreateVisit(visit.id, visitId, fields);
 
@@ -15,9 +18,4 @@ function saveVisit(actions, { visitId, visit, fields }) {
     return actions.correctFailedWrite(visit.failedWrite, { ...retypedFields, ...changedFields });
   }
   return isEmpty(changedFields) ? null : actions.updateVisit(visit, changedFields);
-}
-
-/** Queues a form's `fields`. `visit` is the visit as the form opened it, or null for a new one. */
-export function useSaveVisit(successTitle) {
-  return useVisitMutation(saveVisit, successTitle);
 }

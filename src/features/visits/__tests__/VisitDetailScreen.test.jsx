@@ -1,0 +1,71 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { addVisit, fakeApi, navigateTo, renderApp } from '../../../../dev/jest';
+
+beforeEach(() => {
+  fakeApi.state.visits = [];
+});
+
+async function openVisit(fields) {
+  const visit = addVisit(fakeApi.state, fields);
+  const user = await renderApp('partner');
+  await navigateTo('VisitDetail', { visitId: visit.id });
+  await screen.findByRole('button', { name: /Bulevardi 21 C 9/ });
+  return { user, visit };
+}
+
+test('a visit before the cached range is fetched', async () => {
+  await openVisit({ start: '2027-02-10T09:00:00Z' });
+
+  expect(screen.getByText('10:00 – 10:30')).toBeVisible();
+});
+
+test('a visit in two hours cannot be marked done or no-show yet', async () => {
+  await openVisit({ startsInMinutes: 120 });
+
+  expect(screen.getByRole('button', { name: 'Mark done' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Mark no-show' })).toBeDisabled();
+});
+
+test('a visit that has started cannot be deleted', async () => {
+  await openVisit({ startsInMinutes: -5 });
+
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+});
+
+test('Extend adds 15 minutes to a running visit', async () => {
+  const { user, visit } = await openVisit({ startsInMinutes: -5 });
+
+  await user.press(screen.getByRole('button', { name: 'Extend by 15 minutes' }));
+
+  await waitFor(() => expect(visit.durationMin).toBe(45));
+});
+
+test('Extend names the visit that it would overlap', async () => {
+  addVisit(fakeApi.state, { startsInMinutes: 30, prospectName: 'Noora Laine' });
+  const { user } = await openVisit({ startsInMinutes: -5 });
+
+  await user.press(screen.getByRole('button', { name: 'Extend by 15 minutes' }));
+
+  expect(await screen.findByText(/overlaps your visit with Noora Laine/)).toBeOnTheScreen();
+});
+
+test('Message opens the SMS app with a ready text', async () => {
+  const { user } = await openVisit();
+
+  await user.press(screen.getByRole('button', { name: 'Message' }));
+  await user.press(await screen.findByRole('button', { name: /I've arrived/ }));
+
+  expect(decodeURIComponent(Linking.openURL.mock.lastCall[0])).toMatch(
+    /^sms:\+358501234567[?&]body=Hi Elias, .* I'm at Bulevardi 21 C 9\./,
+  );
+});
+
+test('Book again opens the form with the same prospect', async () => {
+  const { user } = await openVisit();
+
+  await user.press(screen.getByRole('button', { name: 'Book again' }));
+
+  expect(await screen.findByLabelText('Prospect name')).toHaveDisplayValue('Elias Virtanen');
+});
