@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import path from 'node:path';
 
+import { renderUnicodeCompact } from 'uqr';
+
 import logins from './accounts.json' with { type: 'json' };
 import {
   createServerEnvironment,
@@ -12,7 +14,7 @@ import {
   runDatabaseCommand,
   runServerCommand,
 } from './backend/processes.js';
-import { defineExpoServices } from './expo.js';
+import { defineExpoServices, getExpoGoUrl } from './expo.js';
 import { BUILD_DIRECTORY, ROOT_DIRECTORY } from './paths.js';
 import { checkPortsAreFree, ports } from './ports.js';
 import { startServices } from './services.js';
@@ -37,9 +39,10 @@ function formatRows(rows) {
 }
 
 function printSummary(backendAddresses) {
+  const expoGoUrl = getExpoGoUrl({ ports, isLoopbackOnly });
   const addresses = {
     'Browser preview': `http://localhost:${ports.preview}`,
-    'Phone (Expo Go)': `scan the QR code, or open exp://<this computer's IP>:${ports.metro}`,
+    'Phone (Expo Go)': `${expoGoUrl}, or scan the QR code`,
     API: getLoopbackUrl(ports.api),
     ...backendAddresses,
   };
@@ -47,6 +50,7 @@ function printSummary(backendAddresses) {
     email,
     `${password}  ${description}`,
   ]);
+  console.log(`\n${renderUnicodeCompact(expoGoUrl)}`);
   console.log(`\nDoorfolio is running. Ctrl-C stops it.\n${formatRows(Object.entries(addresses))}`);
   console.log(`\nTest logins\n${formatRows(loginRows)}\n`);
 }
@@ -63,10 +67,7 @@ async function runUntilStopped(backendDefinitions, backendAddresses) {
   async function superviseServices() {
     await services.waitUntilReady();
     printSummary(backendAddresses);
-    // In Expo's terminal interface, Ctrl-C ends only Expo, with exit code 0.
-    await services.rejectOnFirstExit().catch((error) => {
-      if (error.exitCode !== 0) throw error;
-    });
+    await services.rejectOnFirstExit();
   }
 
   try {

@@ -1,3 +1,5 @@
+import { networkInterfaces } from 'node:os';
+
 import { getLoopbackUrl } from './backend/environment.js';
 import { PREVIEW_DIRECTORY, ROOT_DIRECTORY } from './paths.js';
 
@@ -27,8 +29,17 @@ export function defineExpoServices({ ports, isLoopbackOnly }) {
       cwd: ROOT_DIRECTORY,
       env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_DEVELOPMENT_API_PORT: String(ports.api) },
       readinessUrl: `http://localhost:${ports.metro}/status`,
-      // Expo shows its QR code and keyboard shortcuts only on a terminal.
-      isInteractive: true,
     },
   ];
+}
+
+function findLanAddress() {
+  const interfaces = Object.values(networkInterfaces()).flat();
+  return interfaces.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
+}
+
+/** Returns the URL that opens the app in Expo Go. */
+export function getExpoGoUrl({ ports, isLoopbackOnly }) {
+  const lanAddress = isLoopbackOnly ? undefined : findLanAddress();
+  return `exp://${lanAddress ?? '127.0.0.1'}:${ports.metro}`;
 }

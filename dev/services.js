@@ -3,7 +3,7 @@ import pWaitFor from 'p-wait-for';
 
 const READINESS_POLLING = { interval: 200, timeout: 180_000 };
 
-function spawnService({ name, file, args, cwd, env, isInteractive }, output) {
+function spawnService({ name, file, args, cwd, env }, output) {
   function* writePrefixedLine(line) {
     output.write(`[${name}] ${line}\n`);
   }
@@ -12,7 +12,7 @@ function spawnService({ name, file, args, cwd, env, isInteractive }, output) {
     cwd,
     env,
     preferLocal: true,
-    stdio: isInteractive ? 'inherit' : ['ignore', writePrefixedLine, writePrefixedLine],
+    stdio: ['ignore', writePrefixedLine, writePrefixedLine],
     buffer: false,
     reject: false,
   });
@@ -32,7 +32,7 @@ export function startServices(definitions, output) {
 
   async function rejectOnFirstExit() {
     const { command, exitCode } = await Promise.race(subprocesses);
-    throw Object.assign(new Error(`Stopped with exitCode=${exitCode}: ${command}`), { exitCode });
+    throw new Error(`Stopped with exitCode=${exitCode}: ${command}`);
   }
 
   function waitUntilReady() {

@@ -1,3 +1,6 @@
+// NativeWind throws in development if it loads before its stylesheet is in the document.
+import '../../src/styles/global.css';
+
 import { registerRootComponent } from 'expo';
 
 import App from '../../App';
