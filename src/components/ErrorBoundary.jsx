@@ -1,7 +1,7 @@
 import { Component } from 'react';
 
 import i18n from '../config/i18n';
-import { reportDiagnostic } from '../services/telemetryService';
+import { reportError } from '../services/telemetryService';
 import EmptyState from './EmptyState';
 import Screen from './Screen';
 
@@ -13,8 +13,8 @@ export default class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
-  componentDidCatch(error, { componentStack }) {
-    reportDiagnostic('render_error', `${error}${componentStack}`);
+  componentDidCatch(error) {
+    reportError('render_error', error);
   }
 
   render() {

@@ -15,6 +15,7 @@ import ScreenScrollView from './ScreenScrollView';
  */
 export default function FormScreen({
   submitLabel,
+  submitVariant,
   onSubmit,
   isSubmitting,
   submitError,
@@ -44,7 +45,12 @@ export default function FormScreen({
       </ScreenScrollView>
       <ScreenFooter>
         <ErrorNotice error={submitError} />
-        <Button label={submitLabel} isBusy={isSubmitting || isSaved} onPress={onSubmit} />
+        <Button
+          label={submitLabel}
+          variant={submitVariant}
+          isBusy={isSubmitting || isSaved}
+          onPress={onSubmit}
+        />
       </ScreenFooter>
       <ConfirmSheet
         isOpen={blockedAction !== null}

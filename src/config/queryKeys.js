@@ -1,5 +1,6 @@
 export const accountKeys = {
   agent: () => ['agent'],
+  page: (path) => ['page', path],
   payoutAccount: () => ['agent', 'payoutAccount'],
   platformSettings: () => ['platformSettings'],
   sessions: () => ['sessions'],

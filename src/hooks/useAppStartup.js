@@ -7,6 +7,7 @@ import { useEffect } from 'react';
 
 import { setApiUrl } from '../services/apiClient';
 import { watchAppFocus, watchConnectivity } from '../services/deviceState';
+import { watchUncaughtErrors } from '../services/uncaughtErrors';
 import { restoreSession, useSessionStore } from '../stores/sessionStore';
 
 const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
@@ -25,6 +26,8 @@ export function useAppStartup({ apiUrl, secureStore }) {
   }, [apiUrl]);
 
   useEffect(() => watchAppFocus(), []);
+
+  useEffect(() => watchUncaughtErrors(), []);
 
   useEffect(() => {
     restoreSession(secureStore);

@@ -6,6 +6,7 @@ import PropertyMapScreen from '../features/properties/screens/PropertyMapScreen'
 import VisitDetailScreen from '../features/visits/screens/VisitDetailScreen';
 import VisitFormScreen from '../features/visits/screens/VisitFormScreen';
 import PartnerTabs from './PartnerTabs';
+import { renderProfileScreens } from './profileScreens';
 import { FROM_BOTTOM_OPTIONS, STACK_OPTIONS } from './screenOptions';
 
 const Stack = createNativeStackNavigator();
@@ -23,6 +24,7 @@ export default function PartnerNavigator() {
       <Stack.Screen name="PropertyMap" component={PropertyMapScreen} options={MAP_OPTIONS} />
       <Stack.Screen name="VisitDetail" component={VisitDetailScreen} />
       <Stack.Screen name="VisitForm" component={VisitFormScreen} options={FROM_BOTTOM_OPTIONS} />
+      {renderProfileScreens(Stack)}
     </Stack.Navigator>
   );
 }

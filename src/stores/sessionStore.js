@@ -8,7 +8,7 @@ export const useSessionStore = create(() => ({
   secureStore: null,
   token: null,
   accountId: null,
-  /** Why the previous session ended: 'signed_out', 'expired' (a 401 response) or null. */
+  /** Why the previous session ended: 'signed_out', 'account_deleted', 'expired' (a 401) or null. */
   endReason: null,
 }));
 

@@ -13,6 +13,10 @@ async function openExternalApp(url, recipient) {
   }
 }
 
+export function openLink(url) {
+  return openExternalApp(url, url);
+}
+
 export function callPhone(phone) {
   return openExternalApp(`tel:${phone}`, formatPhone(phone));
 }

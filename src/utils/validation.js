@@ -6,6 +6,9 @@ import { removeInvisibleCharacters } from './text';
 
 const MAX_NAME_LENGTH = 120;
 const MAX_EMAIL_LENGTH = 254;
+const MAX_PASSWORD_LENGTH = 128;
+
+export const MIN_PASSWORD_LENGTH = 10;
 
 export const nameSchema = Joi.string().trim().max(MAX_NAME_LENGTH).messages({
   'string.empty': 'validation.nameRequired',
@@ -17,6 +20,16 @@ export const emailSchema = Joi.string()
   .max(MAX_EMAIL_LENGTH)
   .email({ tlds: false })
   .messages({ 'string.empty': 'validation.emailRequired', '*': 'validation.emailInvalid' });
+
+export const passwordSchema = Joi.string().max(MAX_PASSWORD_LENGTH).messages({
+  'string.empty': 'validation.passwordRequired',
+  'string.max': 'validation.passwordTooLong',
+});
+
+export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH).messages({
+  'string.empty': 'validation.passwordTooShort',
+  'string.min': 'validation.passwordTooShort',
+});
 
 /** Converts the value to E.164. */
 export const phoneSchema = Joi.string()

@@ -25,6 +25,25 @@
       textarea:focus {
         outline: none;
       }
+      /* A Switch gets the shape that it has on a phone: the track, then the thumb. */
+      div:has(> input[role='switch']) {
+        width: 51px !important;
+        height: 31px !important;
+
+        > :first-child {
+          height: 100%;
+          border-radius: 16px !important;
+        }
+        > :nth-child(2) {
+          width: 27px !important;
+          height: 27px !important;
+          margin: 2px !important;
+          background: white !important;
+        }
+        &:has(:checked) > :nth-child(2) {
+          margin-left: -29px !important;
+        }
+      }
     </style>
   </head>
   <body>

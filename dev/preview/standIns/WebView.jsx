@@ -5,7 +5,15 @@ const BRIDGE_SCRIPT =
   '<script>window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data, "*") };</script>';
 
 /** An iframe with the `source.html`, `onMessage` and `postMessage` API of react-native-webview. */
-export default function WebView({ ref, source, style, onMessage, onLoadEnd, 'aria-label': label }) {
+export default function WebView({
+  ref,
+  source,
+  style,
+  onMessage,
+  onLoadEnd,
+  onShouldStartLoadWithRequest,
+  'aria-label': label,
+}) {
   const frameRef = useRef(null);
 
   useImperativeHandle(ref, () => ({
@@ -20,13 +28,24 @@ export default function WebView({ ref, source, style, onMessage, onLoadEnd, 'ari
     return () => window.removeEventListener('message', handleMessage);
   }, [onMessage]);
 
+  function handleClick(event) {
+    const link = event.target.closest('a');
+    if (link && onShouldStartLoadWithRequest?.({ url: link.href }) === false)
+      event.preventDefault();
+  }
+
+  function handleLoad(event) {
+    frameRef.current.contentDocument.addEventListener('click', handleClick);
+    onLoadEnd?.(event);
+  }
+
   return (
     <View style={[{ flex: 1 }, style]}>
       <iframe
         ref={frameRef}
         title={label}
         srcDoc={source.html.replace(/<!doctype html>/i, `$&${BRIDGE_SCRIPT}`)}
-        onLoad={onLoadEnd}
+        onLoad={handleLoad}
         style={{ flex: 1, border: 0 }}
       />
     </View>

@@ -1,10 +1,73 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
+import Notice from '../../../components/Notice';
+import OperationsContact from '../../../components/OperationsContact';
 import ProfileButton from '../../../components/ProfileButton';
+import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
+import ScreenIntroduction from '../../../components/ScreenIntroduction';
+import ScreenScrollView from '../../../components/ScreenScrollView';
+import Skeleton from '../../../components/Skeleton';
+import SkeletonBlock from '../../../components/SkeletonBlock';
+import SkeletonRows from '../../../components/SkeletonRows';
+import { useAgent } from '../../../hooks/useAgent';
+import { getFirstName } from '../../../utils/text';
+import { getApplicationStage, isActivationRequestDue } from '../applicationRules';
+import ActivationRequest from '../components/ActivationRequest';
+import StatusTimeline from '../components/StatusTimeline';
+import TrainingSection from '../components/TrainingSection';
+import { useTrainingModules } from '../hooks/useTrainingModules';
+
+function Training({ agent }) {
+  const modulesQuery = useTrainingModules();
+  const skeleton = (
+    <Skeleton className="gap-3 pt-2">
+      <SkeletonBlock className="h-6 w-24" />
+      <SkeletonBlock className="h-1.5" />
+      <SkeletonRows rowCount={4} />
+    </Skeleton>
+  );
+
+  return (
+    <QueryState query={modulesQuery} skeleton={skeleton}>
+      {(trainingModules) => (
+        <>
+          {isActivationRequestDue(agent, trainingModules) && <ActivationRequest />}
+          <TrainingSection trainingModules={trainingModules} />
+        </>
+      )}
+    </QueryState>
+  );
+}
 
 export default function ApplicationStatusScreen() {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { data: agent, dataUpdatedAt } = useAgent();
+  const stage = getApplicationStage(agent);
 
-  return <Screen title={t('application.title')} leading={<ProfileButton />} />;
+  return (
+    <Screen
+      title={stage === 'suspended' ? t('application.suspendedTitle') : t('application.title')}
+      leading={<ProfileButton />}
+      updatedAt={dataUpdatedAt}
+    >
+      <ScreenScrollView onRefresh={() => queryClient.invalidateQueries()}>
+        <ScreenIntroduction
+          title={t(`application.stages.${stage}.heading`, { name: getFirstName(agent.fullName) })}
+          message={t(`application.stages.${stage}.message`)}
+        />
+        {stage === 'rejected' && (
+          <Notice
+            tone="danger"
+            title={t('application.rejectionReason')}
+            message={agent.rejectionReason}
+          />
+        )}
+        <StatusTimeline agent={agent} />
+        {agent.status === 'training' ? <Training agent={agent} /> : <OperationsContact />}
+      </ScreenScrollView>
+    </Screen>
+  );
 }

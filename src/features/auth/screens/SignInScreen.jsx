@@ -1,5 +1,3 @@
-import { joiResolver } from '@hookform/resolvers/joi';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import EmailField from '../../../components/EmailField';
@@ -7,29 +5,23 @@ import FormScreen from '../../../components/FormScreen';
 import LinkButton from '../../../components/LinkButton';
 import PasswordField from '../../../components/PasswordField';
 import ScreenIntroduction from '../../../components/ScreenIntroduction';
-import { setServerFieldErrors } from '../../../utils/validation';
+import { useMutationForm } from '../../../hooks/useMutationForm';
 import { signInSchema } from '../authSchemas';
 import { useSignIn } from '../hooks/useSignIn';
 
-export default function SignInScreen({ navigation }) {
+export default function SignInScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const signInMutation = useSignIn();
-  const form = useForm({
-    resolver: joiResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+  const { form, submitProps, getNextFieldProps, lastFieldProps } = useMutationForm({
+    schema: signInSchema,
+    defaultValues: { email: route.params?.email ?? '', password: '' },
+    mutation: useSignIn(),
   });
-
-  const submitForm = form.handleSubmit((credentials) =>
-    signInMutation.mutate(credentials, { onError: (error) => setServerFieldErrors(form, error) }),
-  );
 
   return (
     <FormScreen
       title={t('auth.signIn.title')}
       submitLabel={t('auth.signIn.title')}
-      onSubmit={submitForm}
-      isSubmitting={signInMutation.isPending}
-      submitError={signInMutation.error}
+      {...submitProps}
     >
       <ScreenIntroduction
         title={t('auth.signIn.heading')}
@@ -40,16 +32,13 @@ export default function SignInScreen({ navigation }) {
         name="email"
         label={t('auth.email')}
         autoComplete="username"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('password')}
+        {...getNextFieldProps('password')}
       />
       <PasswordField
         control={form.control}
         name="password"
         label={t('auth.password')}
-        returnKeyType="go"
-        onSubmitEditing={submitForm}
+        {...lastFieldProps}
       />
       <LinkButton
         label={t('auth.signIn.forgotPassword')}

@@ -10,13 +10,16 @@ import BrandPanel from '../components/BrandPanel';
 export default function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const hasSessionExpired = useSessionStore((state) => state.endReason === 'expired');
+  const endReason = useSessionStore((state) => state.endReason);
 
   return (
     <View className="flex-1 bg-background" style={{ paddingBottom: insets.bottom }}>
       <BrandPanel />
       <View className="gap-3 px-6 pb-3 pt-5">
-        {hasSessionExpired && <Notice message={t('auth.welcome.sessionExpired')} />}
+        {endReason === 'expired' && <Notice message={t('auth.welcome.sessionExpired')} />}
+        {endReason === 'account_deleted' && (
+          <Notice tone="success" message={t('auth.welcome.accountDeleted')} />
+        )}
         <Button label={t('auth.signIn.title')} onPress={() => navigation.navigate('SignIn')} />
         <Button
           label={t('auth.welcome.createAccount')}

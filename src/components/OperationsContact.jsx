@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { usePlatformSettings } from '../hooks/usePlatformSettings';
+import { callPhone, composeEmail } from '../utils/externalApps';
+import { formatPhone } from '../utils/phone';
+import IconTile from './IconTile';
+import Row from './Row';
+import RowGroup from './RowGroup';
+import SectionHeader from './SectionHeader';
+
+export default function OperationsContact() {
+  const { t } = useTranslation();
+  const { data: settings } = usePlatformSettings();
+
+  if (!settings) return null;
+
+  return (
+    <>
+      <SectionHeader title={t('common.operationsContact.title')} />
+      <RowGroup>
+        <Row
+          leading={<IconTile icon="phone-outline" />}
+          title={t('common.operationsContact.call')}
+          subtitle={formatPhone(settings.operationsPhone)}
+          onPress={() => callPhone(settings.operationsPhone)}
+        />
+        <Row
+          leading={<IconTile icon="email-outline" />}
+          title={t('common.operationsContact.email')}
+          subtitle={settings.operationsEmail}
+          onPress={() => composeEmail(settings.operationsEmail)}
+        />
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import Card from '../../../components/Card';
+import Pill from '../../../components/Pill';
+import { formatDate } from '../../../utils/dateFormat';
+import { buildTimeline, getApplicationStage } from '../applicationRules';
+import TimelineStep from './TimelineStep';
+
+const STAGE_TONES = {
+  applied: 'info',
+  evaluating: 'warning',
+  training: 'highlight',
+  awaitingActivation: 'success',
+  rejected: 'danger',
+  suspended: 'danger',
+};
+
+function describeStep(t, { status, startedAt, passedAt }, { activationRequestedAt }) {
+  const describeDate = (key, date) =>
+    t(`application.timeline.${key}`, { date: formatDate(date, 'fullDate') });
+
+  if (!startedAt) return t(`application.timeline.${status}.upcoming`);
+  if (status === 'evaluating' && passedAt) return describeDate('evaluating.passed', passedAt);
+  if (status === 'training' && activationRequestedAt) {
+    return describeDate('training.completed', activationRequestedAt);
+  }
+  return describeDate(`${status}.started`, startedAt);
+}
+
+export default function StatusTimeline({ agent }) {
+  const { t } = useTranslation();
+  const stage = getApplicationStage(agent);
+  const steps = buildTimeline(agent);
+
+  return (
+    <Card className="gap-4 p-4">
+      <Pill
+        label={t(`application.stages.${stage}.status`)}
+        tone={STAGE_TONES[stage]}
+        className="self-start"
+      />
+      <View role="list">
+        {steps.map((step, index) => (
+          <TimelineStep
+            key={step.status}
+            state={step.state}
+            title={t(`application.timeline.${step.status}.title`)}
+            subtitle={describeStep(t, step, agent)}
+            isLast={index === steps.length - 1}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

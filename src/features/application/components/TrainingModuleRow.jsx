@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import IconTile from '../../../components/IconTile';
+import Row from '../../../components/Row';
+import RowWithAction from '../../../components/RowWithAction';
+import { formatDate } from '../../../utils/dateFormat';
+import { useCompleteModule } from '../hooks/useCompleteModule';
+
+export default function TrainingModuleRow({ trainingModule, moduleNumber }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const completeMutation = useCompleteModule(trainingModule);
+  const { id: moduleId, title, completedAt } = trainingModule;
+  const openLesson = () => navigation.navigate('Lesson', { moduleId });
+
+  if (completedAt) {
+    return (
+      <Row
+        leading={<IconTile icon="check" tone="success" />}
+        title={title}
+        subtitle={t('application.training.completedOn', {
+          date: formatDate(completedAt, 'dayMonth'),
+        })}
+        onPress={openLesson}
+      />
+    );
+  }
+
+  return (
+    <RowWithAction
+      leading={<IconTile icon="book-open-page-variant-outline" />}
+      title={title}
+      subtitle={t('application.training.readModule', { moduleNumber })}
+      onPress={openLesson}
+      action={{
+        label: t('application.training.markComplete'),
+        accessibleLabel: t('application.training.markModuleComplete', { title }),
+        isBusy: completeMutation.isPending,
+        onPress: () => completeMutation.mutate(),
+      }}
+    />
+  );
+}

@@ -1,0 +1,12 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { accountKeys } from '../../../config/queryKeys';
+import { fetchTrainingModules } from '../../../services/trainingService';
+
+export function useTrainingModules() {
+  return useQuery({
+    queryKey: accountKeys.trainingModules(),
+    queryFn: fetchTrainingModules,
+    meta: { persist: true },
+  });
+}
