@@ -64,8 +64,10 @@ def normalize_timestamp(value: datetime) -> datetime:
 
 
 def normalize_phone(value: str) -> str:
-    compact_value = re.sub(r"[\s()./\u2010-\u2015\u2212-]", "", remove_marks(value)).removeprefix("tel:")
-    if not re.fullmatch(r"\+\d+", compact_value):
+    compact_value = re.sub(r"[\s()./\u2010-\u2015\u2212-]", "", remove_marks(value))
+    compact_value = re.sub(r"^tel:?", "", compact_value, flags=re.IGNORECASE)
+    # The app's parser converts only ASCII and Arabic-Indic digits.
+    if not re.fullmatch(r"\+[0-9\u0660-\u0669\u06f0-\u06f9]+", compact_value):
         raise ValueError("must be an international number: + followed by the country code and digits")
     try:
         number = phonenumbers.parse(compact_value)

@@ -17,6 +17,7 @@ from doorfolio.fields import (
 )
 from doorfolio.schemas import RequestModel
 from doorfolio.text import build_city_key
+from tests.support.input_cases import INPUT_CASES
 
 
 class NameUpdate(RequestModel):
@@ -27,22 +28,12 @@ def parse_value(field_type, value):
     return TypeAdapter(field_type).validate_python(value)
 
 
-@pytest.mark.parametrize(
-    ("value", "expected"),
-    [
-        ("\u2068+1 202 555 0143\u2069", "+12025550143"),
-        ("+1\ufe0d-202-555-0178", "+12025550178"),
-        ("+39 02 1234 5678", "+390212345678"),
-        ("+44 (0)20 7946 0123", "+442079460123"),
-        ("(+358)\u00a040\u2011123\u20114567", "+358401234567"),
-        ("tel:+358401234567", "+358401234567"),
-    ],
-)
+@pytest.mark.parametrize(("value", "expected"), INPUT_CASES["validPhones"])
 def test_phone_is_normalized_to_e164(value, expected):
     assert parse_value(Phone, value) == expected
 
 
-@pytest.mark.parametrize("value", ["+48100000000", "040 123 4567", "+1 800 FLOWERS", "+999123456", "+", ""])
+@pytest.mark.parametrize("value", [*INPUT_CASES["invalidPhones"], "040 123 4567"])
 def test_phone_must_be_a_valid_international_number(value):
     with pytest.raises(ValidationError):
         parse_value(Phone, value)

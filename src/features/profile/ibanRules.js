@@ -34,9 +34,9 @@ export function compactIban(text) {
 
 /** Returns 'country', 'characters', 'length' or 'checksum', or null for a valid compact `iban`. */
 export function findIbanError(iban) {
+  if (!/^[A-Z\d]+$/.test(iban)) return 'characters';
   const expectedLength = getIbanLength(iban.slice(0, 2));
   if (expectedLength === null) return 'country';
-  if (!/^[A-Z\d]+$/.test(iban)) return 'characters';
   if (iban.length !== expectedLength) return 'length';
   if (iban.slice(2, 4) !== computeCheckDigits(iban)) return 'checksum';
   return null;
