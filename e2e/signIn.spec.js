@@ -1,11 +1,12 @@
-import { createPartner, expect, goOffline, goOnline, test, waitUntilStored } from './support';
-
-async function submitSignIn(page, { email, password }) {
-  await page.getByRole('button', { name: 'Sign in' }).click();
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await page.getByRole('button', { name: 'Sign in' }).click();
-}
+import {
+  createPartner,
+  expect,
+  goOffline,
+  goOnline,
+  submitSignIn,
+  test,
+  waitUntilStored,
+} from './support';
 
 test('a partner who signs in reaches Home', async ({ openApp }) => {
   const partner = await createPartner();

@@ -1,4 +1,4 @@
-import { captureScreen, expect, goOffline, test } from '../support';
+import { captureScreen, clickButton, expect, fillFields, goOffline, test } from '../support';
 
 async function openSignIn(openApp) {
   const page = await openApp();
@@ -49,4 +49,30 @@ test('Sign-in while offline', async ({ openApp }) => {
   await expect(page.getByText('Connect to the internet to continue.')).toBeVisible();
 
   await captureScreen(page, 'sign-in-offline');
+});
+
+test('Create account', async ({ openApp }) => {
+  const page = await openApp();
+  await clickButton(page, 'Become a partner');
+  await expect(page.getByText('1. Apply')).toBeVisible();
+  await captureScreen(page, 'create-account');
+
+  await fillFields(page, { Email: 'partner@doorfolio.example', Password: 'a-long-password' });
+  await clickButton(page, 'Create account');
+  await expect(page.getByText('This email already has an account.')).toBeVisible();
+  await captureScreen(page, 'create-account-refused');
+});
+
+test('Forgot password', async ({ openApp }) => {
+  const page = await openSignIn(openApp);
+  await fillFields(page, { Email: 'maria-alexandra.vanhanen-lindqvist@doorfolio.example' });
+  await clickButton(page, 'Forgot password?');
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await captureScreen(page, 'forgot-password');
+
+  await clickButton(page, 'Send code');
+  await fillFields(page, { '6-digit code': '123456', 'New password': 'a-long-password' });
+  await clickButton(page, 'Save and sign in');
+  await expect(page.getByText('That code is wrong or has expired.')).toBeVisible();
+  await captureScreen(page, 'reset-password-refused');
 });

@@ -4,14 +4,14 @@ import seededLogins from '../../dev/accounts.json';
 import { createApiClient, operations } from './httpClient';
 
 // An account is `{ email, password, token, accountId, api }`, plus `agent` once it has registered.
-async function authenticate(path, { email, password }) {
-  const { token, accountId } = await createApiClient().post(path, { email, password });
+async function authenticate(path, { email, password }, deviceName) {
+  const { token, accountId } = await createApiClient().post(path, { email, password, deviceName });
   return { email, password, token, accountId, api: createApiClient(token) };
 }
 
 /** Returns `account` with a new session, as on a second phone. */
-export async function createSession(account) {
-  return { ...account, ...(await authenticate('/auth/session', account)) };
+export async function createSession(account, deviceName) {
+  return { ...account, ...(await authenticate('/auth/session', account, deviceName)) };
 }
 
 /** Signs in to a seeded account, such as 'partner'. All tests share these, so only read them. */
@@ -50,13 +50,18 @@ export async function createTrainee(fields) {
   return { ...account, agent: await setAgentStatus(account, 'training') };
 }
 
-/** Creates an `active` agent. Pass another partner's `city` to share their Portfolio. */
-export async function createPartner(fields) {
-  const account = await createTrainee(fields);
+/** Completes every module, without requesting activation. */
+export async function completeTraining(account) {
   const trainingModules = await account.api.get('/training-modules');
   for (const { id } of trainingModules.items) {
     await account.api.post('/training-progress', { moduleId: id });
   }
+}
+
+/** Creates an `active` agent. Pass another partner's `city` to share their Portfolio. */
+export async function createPartner(fields) {
+  const account = await createTrainee(fields);
+  await completeTraining(account);
   await account.api.post('/activation-requests');
   return { ...account, agent: await setAgentStatus(account, 'active') };
 }

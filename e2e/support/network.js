@@ -30,3 +30,8 @@ export async function goOnline(page) {
   await page.context().setOffline(false);
   offlineContexts.delete(page.context());
 }
+
+/** Answers the requests that match `urlPattern` with 500, until `page.unroute(urlPattern)`. */
+export function failRequests(page, urlPattern) {
+  return page.route(urlPattern, (route) => route.fulfill({ status: 500, json: {} }));
+}

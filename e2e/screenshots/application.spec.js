@@ -1,0 +1,111 @@
+import noop from 'lodash/noop';
+
+import {
+  captureScreen,
+  clickButton,
+  completeTraining,
+  createAccount,
+  createTrainee,
+  expect,
+  failRequests,
+  fillFields,
+  goOffline,
+  signInSeededAccount,
+  test,
+} from '../support';
+
+async function openTraining(openApp, options) {
+  const page = await openApp(await signInSeededAccount('training'), options);
+  await expect(page.getByText('Status: training')).toBeVisible();
+  return page;
+}
+
+test('Registration', async ({ openApp }) => {
+  const page = await openApp(await createAccount());
+  await fillFields(page, { City: 'Hel' });
+  await expect(page.getByRole('button', { name: 'Helsinki' })).toBeVisible();
+  await captureScreen(page, 'registration');
+
+  await fillFields(page, { City: 'Rovaniemi', 'Years of experience': '61' });
+  await clickButton(page, 'Submit application');
+  await page.getByText('Tick the box').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'registration-validation');
+
+  await clickButton(page, 'Read the privacy notice');
+  await expect(page.frameLocator('iframe').getByText('What we hold, and why')).toBeVisible();
+  await captureScreen(page, 'privacy-notice');
+});
+
+for (const status of ['applied', 'evaluating', 'rejected', 'suspended']) {
+  test(`Application Status when ${status}`, async ({ openApp }) => {
+    const page = await openApp(await signInSeededAccount(status));
+    await expect(page.getByText('Call operations')).toBeVisible();
+
+    await captureScreen(page, `application-${status}`);
+  });
+}
+
+test('Training and a lesson', async ({ openApp }) => {
+  const page = await openTraining(openApp);
+  await expect(page.getByText('2 of 4')).toBeVisible();
+  await captureScreen(page, 'application-training');
+
+  await clickButton(page, 'Read module 3');
+  await expect(page.frameLocator('iframe').getByText('min read')).toBeVisible();
+  await captureScreen(page, 'lesson');
+
+  await clickButton(page, 'Back');
+  await goOffline(page);
+  await clickButton(page, 'Read module 4');
+  await expect(page.getByText('No connection')).toBeVisible();
+  await captureScreen(page, 'lesson-offline');
+});
+
+test('Training while loading', async ({ openApp }) => {
+  const page = await openTraining(openApp, {
+    beforeLoad: (newPage) => newPage.route('**/training-modules?*', noop),
+  });
+
+  await captureScreen(page, 'application-training-loading');
+});
+
+test('Lesson while loading', async ({ openApp }) => {
+  const page = await openTraining(openApp);
+  await page.route('**/body', noop);
+  await clickButton(page, 'Read module 3');
+
+  await captureScreen(page, 'lesson-loading');
+});
+
+test('Lesson after an error', async ({ openApp }) => {
+  const page = await openTraining(openApp);
+  await failRequests(page, '**/body');
+  await clickButton(page, 'Read module 3');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+
+  await captureScreen(page, 'lesson-error');
+});
+
+test('Activation request', async ({ openApp }) => {
+  const trainee = await createTrainee({ fullName: 'Maria-Alexandra Vanhanen-Lindqvist' });
+  await completeTraining(trainee);
+  const page = await openApp(trainee, {
+    beforeLoad: (newPage) => failRequests(newPage, '**/activation-requests'),
+  });
+  await expect(page.getByRole('button', { name: 'Send again' })).toBeVisible();
+  await captureScreen(page, 'application-activation-failed');
+
+  await page.unroute('**/activation-requests');
+  await clickButton(page, 'Send again');
+  await expect(page.getByText('awaiting activation')).toBeVisible();
+  await captureScreen(page, 'application-awaiting-activation');
+});
+
+test('An agent that fails to load', async ({ openApp }) => {
+  const page = await openApp(await createAccount(), {
+    beforeLoad: (newPage) => failRequests(newPage, '**/agents/me'),
+  });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+
+  await captureScreen(page, 'agent-error');
+});

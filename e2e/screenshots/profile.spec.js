@@ -1,0 +1,113 @@
+import {
+  captureScreen,
+  clickButton,
+  clickSheetButton,
+  createAccount,
+  createApplicant,
+  createSession,
+  expect,
+  fillFields,
+  goOffline,
+  openProfile,
+  signInSeededAccount,
+  test,
+} from '../support';
+
+const LONG_NAME = 'Maria-Alexandra Vanhanen-Lindqvist von Hertzen';
+
+test('Profile', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'));
+  await openProfile(page);
+  await expect(page.getByText('••••')).toBeVisible();
+  await captureScreen(page, 'profile');
+
+  await clickButton(page, 'Payout account');
+  await expect(page.getByText('In use', { exact: true })).toBeVisible();
+  await captureScreen(page, 'payout-account');
+
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Reminder time');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'profile-reminder-time');
+});
+
+test('Sign-out', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'));
+  await openProfile(page, 'Sign out');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await captureScreen(page, 'profile-sign-out');
+});
+
+test('Profile before registration', async ({ openApp }) => {
+  const page = await openApp(await createAccount());
+  await openProfile(page);
+  await expect(page.getByText('Call operations')).toBeVisible();
+
+  await captureScreen(page, 'profile-unregistered');
+});
+
+test('Profile while offline, with a long name', async ({ openApp }) => {
+  const page = await openApp(await createApplicant({ fullName: LONG_NAME, city: 'Helsinki' }));
+  await expect(page.getByText('Call operations')).toBeVisible();
+  await goOffline(page);
+  await openProfile(page);
+  await captureScreen(page, 'profile-offline');
+
+  await clickButton(page, 'Security');
+  await expect(page.getByText('No connection')).toBeVisible();
+  await captureScreen(page, 'security-offline');
+});
+
+test('Public contact details', async ({ openApp }) => {
+  const page = await openApp(await createApplicant({ fullName: LONG_NAME }));
+  await openProfile(page, 'Public contact details');
+  await fillFields(page, { 'Public email': 'maria-alexandra.vanhanen@doorfolio.example' });
+
+  await captureScreen(page, 'contact-details');
+});
+
+test('Payout account with a mistyped IBAN', async ({ openApp }) => {
+  const page = await openApp(await createApplicant());
+  await openProfile(page, 'Payout account');
+  await fillFields(page, { IBAN: 'de89370400440532013001' });
+  await clickButton(page, 'Save');
+  await expect(page.getByText("This IBAN isn't valid.")).toBeVisible();
+
+  await captureScreen(page, 'payout-account-validation');
+});
+
+test('Security', async ({ openApp }) => {
+  const applicant = await createApplicant();
+  await createSession(applicant, 'Galaxy S24 Ultra');
+  const page = await openApp(applicant);
+  await openProfile(page, 'Security');
+  await expect(page.getByText('This phone')).toBeVisible();
+  await captureScreen(page, 'security');
+
+  await clickButton(page, 'Sign out Galaxy');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'security-sign-out-phone');
+
+  await clickSheetButton(page, 'Not now');
+  await clickButton(page, 'Change password');
+  await fillFields(page, { 'Current password': applicant.password, 'New password': 'short' });
+  await clickButton(page, 'Change password');
+  await expect(page.getByText('Use at least 10 characters.')).toBeVisible();
+  await captureScreen(page, 'change-password-validation');
+});
+
+test('Privacy', async ({ openApp }) => {
+  const applicant = await createApplicant();
+  const page = await openApp(applicant);
+  await openProfile(page, 'Privacy and your data');
+  await captureScreen(page, 'privacy');
+
+  await clickButton(page, 'Delete account');
+  await fillFields(page, { Password: applicant.password });
+  await captureScreen(page, 'delete-account');
+
+  await clickButton(page, 'Delete account');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScreen(page, 'delete-account-confirmation');
+});
