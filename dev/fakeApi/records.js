@@ -13,11 +13,11 @@ const STATUS_HISTORIES = {
 };
 
 export function buildAccount(fields) {
-  return { id: randomUUID(), agent: null, ...fields };
+  return { id: randomUUID(), agent: null, completionTimes: {}, ...fields };
 }
 
 export function buildSession(fields) {
-  return { id: randomUUID(), token: randomUUID(), ...fields };
+  return { id: randomUUID(), token: randomUUID(), deviceName: null, createdAt: new Date().toISOString(), ...fields };
 }
 
 export function buildAgent({ status, ...fields }) {

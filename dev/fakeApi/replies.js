@@ -4,6 +4,10 @@ export function buildErrorReply(status, code, fields) {
   return { status, body: { code, detail: `The fake API replied with code=${code}`, ...fields } };
 }
 
+export function buildHtmlReply(title) {
+  return { body: `<!doctype html><html><head></head><body><h1>${title}</h1></body></html>` };
+}
+
 /** Thrown by a route handler to send an error reply. */
 export class HttpError extends Error {
   constructor(status, code, fields) {

@@ -1,17 +1,33 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { fakeApi, navigateTo, renderApp } from '../../dev/jest';
+import { fakeApi, getAccount, navigateTo, renderApp, TRAINING_MODULES } from '../../dev/jest';
 import { navigationRef } from '../navigation/navigationRef';
 
 // A screen is `{ routeName, expectedText, getParams }`. `getParams` takes the fake API's state.
 const SIGNED_OUT_SCREENS = [
   { routeName: 'Welcome', expectedText: 'Become a partner' },
   { routeName: 'SignIn', expectedText: 'Welcome back' },
+  { routeName: 'CreateAccount', expectedText: '1. Apply' },
+  { routeName: 'ForgotPassword', expectedText: 'Send code', getParams: () => ({ email: '' }) },
+  { routeName: 'ResetPassword', expectedText: '6-digit code', getParams: (state) => ({ email: state.accounts[0].email }) },
+  { routeName: 'PrivacyNotice', expectedText: 'Privacy' },
+];
+
+const PROFILE_SCREENS = [
+  { routeName: 'Profile', expectedText: 'Sign out' },
+  { routeName: 'ContactDetails', expectedText: 'On your listings' },
+  { routeName: 'PayoutAccount', expectedText: 'Account holder' },
+  { routeName: 'Security', expectedText: 'This phone' },
+  { routeName: 'ChangePassword', expectedText: 'Current password' },
+  { routeName: 'Privacy', expectedText: 'Export my data' },
+  { routeName: 'PrivacyNotice', expectedText: 'Privacy' },
+  { routeName: 'DeleteAccount', expectedText: 'What stays on record' },
 ];
 
 const APPLICANT_SCREENS = [
   // Application
   { routeName: 'ApplicationStatus', expectedText: 'Your application' },
+  { routeName: 'Lesson', expectedText: 'Mark complete', getParams: () => ({ moduleId: TRAINING_MODULES[0].id }) },
 ];
 
 const PARTNER_SCREENS = [
@@ -53,8 +69,8 @@ function getRegisteredRouteNames({ routeNames, routes }) {
 
 describe.each([
   { role: 'signed out', accountName: undefined, screens: SIGNED_OUT_SCREENS },
-  { role: 'applicant', accountName: 'training', screens: APPLICANT_SCREENS },
-  { role: 'partner', accountName: 'partner', screens: PARTNER_SCREENS },
+  { role: 'applicant', accountName: 'training', screens: [...APPLICANT_SCREENS, ...PROFILE_SCREENS] },
+  { role: 'partner', accountName: 'partner', screens: [...PARTNER_SCREENS, ...PROFILE_SCREENS] },
 ])('$role', ({ accountName, screens }) => {
   test.each(screens)('$routeName renders', async ({ routeName, expectedText, getParams }) => {
     await renderApp(accountName);
@@ -74,4 +90,12 @@ describe.each([
     const registeredRouteNames = getRegisteredRouteNames(navigationRef.getRootState());
     expect(registeredRouteNames.filter((name) => !listedRouteNames.includes(name))).toEqual([]);
   });
+});
+
+test('Registration renders for an account without an agent', async () => {
+  getAccount(fakeApi.state, 'applied').agent = null;
+
+  await renderApp('applied');
+
+  expect(await screen.findByText('Tell us about you')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { getAccount } from '../fixtures';
 import { buildSession } from '../records';
 import { buildErrorReply } from '../replies';
 import { ROUTES } from '../routes';
+import { TRAINING_MODULES } from '../routes/training';
 
 const fakeApi = createFakeApi();
 const ajv = addFormats(new Ajv({ allErrors: true, strict: false }));
@@ -43,6 +44,12 @@ async function issueAccessCodes(codeCount) {
   return request;
 }
 
+async function completeTraining() {
+  for (const { id } of TRAINING_MODULES) {
+    await sendRequest('POST /training-progress', { body: { moduleId: id } });
+  }
+}
+
 // Each case is [routeName, expectedStatus, arrange]. `arrange` returns `{ id, query, body }`.
 const CASES = [
   ['GET /health', 200],
@@ -55,6 +62,20 @@ const CASES = [
   ['POST /auth/session', 201, () => ({ body: getPartner() })],
   ['POST /auth/session', 401, () => ({ body: { ...getPartner(), password: 'wrong' } })],
   ['DELETE /auth/session', 204],
+  ['GET /auth/sessions', 200],
+  ['DELETE /auth/sessions/:id', 204],
+  ['PUT /auth/password', 204, () => ({ body: { currentPassword: getPartner().password } })],
+  ['PUT /auth/password', 403],
+
+  ['GET /privacy', 200],
+  ['POST /account/deletion', 204, () => ({ body: { password: getPartner().password } })],
+  ['POST /account/deletion', 403],
+
+  ['GET /training-modules', 200],
+  ['GET /training-modules/:id/body', 200, () => ({ id: TRAINING_MODULES[0].id })],
+  ['POST /training-progress', 200, () => ({ body: { moduleId: TRAINING_MODULES[0].id } })],
+  ['POST /activation-requests', 200, completeTraining],
+  ['POST /activation-requests', 409],
 
   [
     'POST /agents',

@@ -1,5 +1,5 @@
 import { buildAccount, buildSession } from '../records.js';
-import { HttpError } from '../replies.js';
+import { buildPage, HttpError } from '../replies.js';
 
 function findAccount(state, email) {
   return state.accounts.find((account) => account.email.toLowerCase() === email.toLowerCase());
@@ -24,8 +24,21 @@ function createSession({ state, body: { email, password } }) {
   return startSession(state, account);
 }
 
-function deleteSession({ state, session }) {
-  state.sessions = state.sessions.filter(({ id }) => id !== session.id);
+function deleteSession({ state, session, params: { id: sessionId = session.id } }) {
+  state.sessions = state.sessions.filter(({ id }) => id !== sessionId);
+  return { status: 204 };
+}
+
+function listSessions({ state, session, query }) {
+  const items = state.sessions
+    .filter(({ accountId }) => accountId === session.accountId)
+    .map(({ id, deviceName, createdAt }) => ({ id, deviceName, createdAt, lastUsedAt: createdAt, isCurrent: id === session.id }));
+  return { body: buildPage(items, query) };
+}
+
+function changePassword({ account, body: { currentPassword, newPassword } }) {
+  if (currentPassword !== account.password) throw new HttpError(403, 'invalid_password');
+  account.password = newPassword;
   return { status: 204 };
 }
 
@@ -33,4 +46,7 @@ export const authRoutes = {
   'POST /auth/accounts': { access: 'public', handle: createAccount },
   'POST /auth/session': { access: 'public', handle: createSession },
   'DELETE /auth/session': { access: 'account', handle: deleteSession },
+  'GET /auth/sessions': { access: 'account', handle: listSessions },
+  'DELETE /auth/sessions/:id': { access: 'account', handle: deleteSession },
+  'PUT /auth/password': { access: 'account', handle: changePassword },
 };

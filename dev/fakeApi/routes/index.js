@@ -3,8 +3,10 @@ import { agentRoutes } from './agents.js';
 import { assignmentRoutes } from './assignments.js';
 import { authRoutes } from './auth.js';
 import { platformRoutes } from './platform.js';
+import { privacyRoutes } from './privacy.js';
 import { propertyRoutes } from './properties.js';
 import { telemetryRoutes } from './telemetry.js';
+import { trainingRoutes } from './training.js';
 import { visitRoutes } from './visits.js';
 
 /**
@@ -17,7 +19,9 @@ export const ROUTES = {
   ...assignmentRoutes,
   ...authRoutes,
   ...platformRoutes,
+  ...privacyRoutes,
   ...propertyRoutes,
   ...telemetryRoutes,
+  ...trainingRoutes,
   ...visitRoutes,
 };

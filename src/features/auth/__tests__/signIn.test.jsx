@@ -7,14 +7,8 @@ import {
   goOffline,
   renderApp,
   restartApp,
+  submitSignIn,
 } from '../../../../dev/jest';
-
-async function submitSignIn(user, { email, password }) {
-  await user.press(screen.getByRole('button', { name: 'Sign in' }));
-  await user.paste(await screen.findByLabelText('Email'), email);
-  await user.paste(screen.getByLabelText('Password'), password);
-  await user.press(screen.getByRole('button', { name: 'Sign in' }));
-}
 
 test('a partner who signs in reaches Home', async () => {
   const user = await renderApp();

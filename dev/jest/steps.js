@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen } from '@testing-library/react-native';
+
+export async function pressButton(user, name) {
+  await user.press(await screen.findByRole('button', { name }));
+}
+
+/** Fills text inputs from `{ [label]: text }`. */
+export async function fillFields(user, textByLabel) {
+  for (const [label, text] of Object.entries(textByLabel)) {
+    await user.paste(await screen.findByLabelText(label), text);
+  }
+}
+
+/** Signs in from Welcome. */
+export async function submitSignIn(user, { email, password }) {
+  await pressButton(user, 'Sign in');
+  await fillFields(user, { Email: email, Password: password });
+  await pressButton(user, 'Sign in');
+}
+
+/** Returns the content of AsyncStorage as one string. */
+export async function readAsyncStorage() {
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  return entries.join('\n');
+}
