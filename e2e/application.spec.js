@@ -101,6 +101,7 @@ test('a suspended partner loses the partner screens and their cached data', asyn
   await reserveProperty(partner, property);
   const { prospectName } = await createVisit(partner, property);
   const page = await openApp(partner);
+  await page.getByRole('tab', { name: 'Agenda' }).click();
   await waitUntilStored(page, prospectName);
 
   await setAgentStatus(partner, 'suspended');

@@ -17,7 +17,13 @@ export function buildAccount(fields) {
 }
 
 export function buildSession(fields) {
-  return { id: randomUUID(), token: randomUUID(), deviceName: null, createdAt: new Date().toISOString(), ...fields };
+  return {
+    id: randomUUID(),
+    token: randomUUID(),
+    deviceName: null,
+    createdAt: new Date().toISOString(),
+    ...fields,
+  };
 }
 
 export function buildAgent({ status, ...fields }) {

@@ -1,3 +1,4 @@
+import './setUpQueryTimers';
 import './setUpRendering';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';

@@ -33,7 +33,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({ shouldStartLoadWithLockIdentifier: jest.fn() }));
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
+  shouldStartLoadWithLockIdentifier: jest.fn(),
+}));
 
 // Gesture Handler calls getUIRuntimeHolder on import, which throws without the native module.
 jest.mock('react-native-worklets', () => ({

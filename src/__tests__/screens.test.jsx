@@ -9,7 +9,11 @@ const SIGNED_OUT_SCREENS = [
   { routeName: 'SignIn', expectedText: 'Welcome back' },
   { routeName: 'CreateAccount', expectedText: '1. Apply' },
   { routeName: 'ForgotPassword', expectedText: 'Send code', getParams: () => ({ email: '' }) },
-  { routeName: 'ResetPassword', expectedText: '6-digit code', getParams: (state) => ({ email: state.accounts[0].email }) },
+  {
+    routeName: 'ResetPassword',
+    expectedText: '6-digit code',
+    getParams: (state) => ({ email: state.accounts[0].email }),
+  },
   { routeName: 'PrivacyNotice', expectedText: 'Privacy' },
 ];
 
@@ -27,7 +31,11 @@ const PROFILE_SCREENS = [
 const APPLICANT_SCREENS = [
   // Application
   { routeName: 'ApplicationStatus', expectedText: 'Your application' },
-  { routeName: 'Lesson', expectedText: 'Mark complete', getParams: () => ({ moduleId: TRAINING_MODULES[0].id }) },
+  {
+    routeName: 'Lesson',
+    expectedText: 'Mark complete',
+    getParams: () => ({ moduleId: TRAINING_MODULES[0].id }),
+  },
 ];
 
 const PARTNER_SCREENS = [
@@ -69,7 +77,11 @@ function getRegisteredRouteNames({ routeNames, routes }) {
 
 describe.each([
   { role: 'signed out', accountName: undefined, screens: SIGNED_OUT_SCREENS },
-  { role: 'applicant', accountName: 'training', screens: [...APPLICANT_SCREENS, ...PROFILE_SCREENS] },
+  {
+    role: 'applicant',
+    accountName: 'training',
+    screens: [...APPLICANT_SCREENS, ...PROFILE_SCREENS],
+  },
   { role: 'partner', accountName: 'partner', screens: [...PARTNER_SCREENS, ...PROFILE_SCREENS] },
 ])('$role', ({ accountName, screens }) => {
   test.each(screens)('$routeName renders', async ({ routeName, expectedText, getParams }) => {

@@ -1,7 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import { fakeApi, getAccount, navigateTo, pressButton, readAsyncStorage, renderApp, TRAINING_MODULES } from '../../dev/jest';
+import {
+  fakeApi,
+  getAccount,
+  navigateTo,
+  pressButton,
+  readAsyncStorage,
+  renderApp,
+  TRAINING_MODULES,
+} from '../../dev/jest';
 
 function setAppState(appState) {
   const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
@@ -30,7 +38,10 @@ describe('usage events', () => {
 
     await leaveAndReopenApp();
 
-    expect(await waitForFirstEventNames()).toEqual(['screen_view.ApplicationStatus', 'screen_view.Lesson']);
+    expect(await waitForFirstEventNames()).toEqual([
+      'screen_view.ApplicationStatus',
+      'screen_view.Lesson',
+    ]);
   });
 
   test('omit the screens opened while usage data was off', async () => {
@@ -42,7 +53,9 @@ describe('usage events', () => {
     await leaveAndReopenApp();
 
     await fireEvent(screen.getByRole('switch', { name: 'Share usage data' }), 'valueChange', true);
-    await waitFor(async () => expect(await readAsyncStorage()).toContain('"usageDataEnabled":true'));
+    await waitFor(async () =>
+      expect(await readAsyncStorage()).toContain('"usageDataEnabled":true'),
+    );
     await leaveAndReopenApp();
 
     expect(await waitForFirstEventNames()).toEqual(['screen_view.Privacy']);

@@ -7,10 +7,10 @@ import { storageKeys } from './storageKeys';
 // A stored cache of another format version is discarded and fetched again.
 const CACHE_FORMAT_VERSION = '1';
 
-export function createPersistOptions(accountId) {
+export function createPersistOptions(accountId, storage = AsyncStorage) {
   return {
     persister: createAsyncStoragePersister({
-      storage: accountId ? AsyncStorage : null,
+      storage: accountId ? storage : null,
       key: storageKeys.queryCache(accountId),
     }),
     buster: CACHE_FORMAT_VERSION,

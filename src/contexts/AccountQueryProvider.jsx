@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 
@@ -5,14 +6,31 @@ import { createQueryClient } from '../config/queryClient';
 import { createPersistOptions } from '../config/queryPersistence';
 import { useSessionStore } from '../stores/sessionStore';
 
+function isSignedInAs(accountId) {
+  return useSessionStore.getState().accountId === accountId;
+}
+
+function createAccountStorage(accountId) {
+  return {
+    getItem: (key) => AsyncStorage.getItem(key),
+    removeItem: (key) => AsyncStorage.removeItem(key),
+    async setItem(key, value) {
+      // Writes are throttled, so one can run after the session ended and restore the erased cache.
+      if (isSignedInAs(accountId)) await AsyncStorage.setItem(key, value);
+    },
+  };
+}
+
 /** Provides one account's query cache. Queries with `meta: { persist: true }` work offline. */
 export default function AccountQueryProvider({ accountId, children }) {
   const [queryClient] = useState(createQueryClient);
-  const [persistOptions] = useState(() => createPersistOptions(accountId));
+  const [persistOptions] = useState(() =>
+    createPersistOptions(accountId, createAccountStorage(accountId)),
+  );
 
   useEffect(() => {
     return function eraseCacheOfEndedSession() {
-      if (useSessionStore.getState().accountId === accountId) return;
+      if (isSignedInAs(accountId)) return;
       queryClient.clear();
       persistOptions.persister.removeClient();
     };

@@ -19,7 +19,7 @@ export default function ApplicantNavigator({ isRegistered }) {
       ) : (
         <Stack.Screen name="Registration" component={RegistrationScreen} />
       )}
-      {renderProfileScreens(Stack, isRegistered ? 'registered' : 'unregistered')}
+      {renderProfileScreens(Stack)}
     </Stack.Navigator>
   );
 }

@@ -19,13 +19,21 @@ function useNavigationTheme() {
   };
 }
 
+// A new role's navigator inherits the open screens that both roles have, such as Profile. Its first
+// screen would then be missing from the stack, and Back would lead nowhere.
+function ensureFirstScreen(state) {
+  if (state && state.routes[0].name !== state.routeNames[0]) {
+    navigationRef.resetRoot({ routes: [{ name: state.routeNames[0] }] });
+  }
+}
+
 export default function RootNavigator() {
   const theme = useNavigationTheme();
   const isSignedIn = useSessionStore((state) => state.token !== null);
   const isSheetOpen = useSheetStore((state) => state.openSheetCount > 0);
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme}>
+    <NavigationContainer ref={navigationRef} theme={theme} onStateChange={ensureFirstScreen}>
       <Host>
         <View aria-hidden={isSheetOpen} collapsable={false} className="flex-1">
           {isSignedIn ? <SignedInNavigator /> : <SignedOutNavigator />}

@@ -7,13 +7,10 @@ import PrivacyScreen from '../features/profile/screens/PrivacyScreen';
 import ProfileScreen from '../features/profile/screens/ProfileScreen';
 import SecurityScreen from '../features/profile/screens/SecurityScreen';
 
-/**
- * Returns the screens that every signed-in `Stack` has. They close when `navigationKey` changes, so
- * none stays open after the screen below it is removed.
- */
-export function renderProfileScreens(Stack, navigationKey) {
+/** Returns the screens that every signed-in `Stack` has. */
+export function renderProfileScreens(Stack) {
   return (
-    <Stack.Group navigationKey={navigationKey}>
+    <Stack.Group>
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="ContactDetails" component={ContactDetailsScreen} />
       <Stack.Screen name="PayoutAccount" component={PayoutAccountScreen} />

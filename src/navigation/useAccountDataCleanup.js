@@ -2,12 +2,14 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { partnerKeys } from '../config/queryKeys';
+import { useNativeModules } from '../contexts/NativeModulesContext';
 import { eraseWrites } from '../features/visits/queue/queueStore';
 import { useSessionStore } from '../stores/sessionStore';
 
 /** Erases partner data on suspension and when the session ends. Only sign-out erases the queue. */
 export function useAccountDataCleanup({ isSuspended }) {
   const queryClient = useQueryClient();
+  const { files } = useNativeModules();
 
   const erasePartnerData = useEffectEvent(() => {
     queryClient.removeQueries({ queryKey: partnerKeys.all() });
@@ -22,6 +24,7 @@ export function useAccountDataCleanup({ isSuspended }) {
       if (session.accountId === previousSession.accountId) return;
       erasePartnerData();
       if (session.endReason === 'signed_out') eraseWrites(previousSession.accountId);
+      files.deleteSharedFiles();
     });
-  }, []);
+  }, [files]);
 }

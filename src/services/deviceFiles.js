@@ -1,13 +1,25 @@
 import { Asset } from 'expo-asset';
-import { File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
+function getShareDirectory() {
+  return new Directory(Paths.cache, 'shared');
+}
+
 /** Writes `content` (a string or a Uint8Array) to a cache file and opens the share sheet. */
 export async function shareFile({ fileName, content, mimeType }) {
-  const file = new File(Paths.cache, fileName);
+  const directory = getShareDirectory();
+  directory.create({ idempotent: true });
+  const file = new File(directory, fileName);
   await file.write(content);
   await shareAsync(file.uri, { mimeType });
+}
+
+/** Deletes what shareFile wrote. It cannot do so itself: Android apps read the file later. */
+export function deleteSharedFiles() {
+  const directory = getShareDirectory();
+  if (directory.exists) directory.delete();
 }
 
 // Android keeps assets inside the APK, so downloadAsync first copies one to a readable file.

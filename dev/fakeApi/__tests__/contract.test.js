@@ -68,6 +68,7 @@ const CASES = [
   ['PUT /auth/password', 403],
 
   ['GET /privacy', 200],
+  ['GET /account/export', 200],
   ['POST /account/deletion', 204, () => ({ body: { password: getPartner().password } })],
   ['POST /account/deletion', 403],
 

@@ -32,7 +32,13 @@ function deleteSession({ state, session, params: { id: sessionId = session.id } 
 function listSessions({ state, session, query }) {
   const items = state.sessions
     .filter(({ accountId }) => accountId === session.accountId)
-    .map(({ id, deviceName, createdAt }) => ({ id, deviceName, createdAt, lastUsedAt: createdAt, isCurrent: id === session.id }));
+    .map(({ id, deviceName, createdAt }) => ({
+      id,
+      deviceName,
+      createdAt,
+      lastUsedAt: createdAt,
+      isCurrent: id === session.id,
+    }));
   return { body: buildPage(items, query) };
 }
 

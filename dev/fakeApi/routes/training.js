@@ -2,13 +2,18 @@ import { randomUUID } from 'node:crypto';
 
 import { buildHtmlReply, buildPage, getRecord, HttpError } from '../replies.js';
 
-export const TRAINING_MODULES = ['How exclusivity works', 'Using smart locks'].map((title, index) => {
-  const id = randomUUID();
-  return { id, title, order: index + 1, bodyUrl: `/training-modules/${id}/body` };
-});
+export const TRAINING_MODULES = ['How exclusivity works', 'Using smart locks'].map(
+  (title, index) => {
+    const id = randomUUID();
+    return { id, title, order: index + 1, bodyUrl: `/training-modules/${id}/body` };
+  },
+);
 
 function listModules({ account, query }) {
-  const items = TRAINING_MODULES.map((item) => ({ ...item, completedAt: account.completionTimes[item.id] ?? null }));
+  const items = TRAINING_MODULES.map((item) => ({
+    ...item,
+    completedAt: account.completionTimes[item.id] ?? null,
+  }));
   return { body: buildPage(items, query) };
 }
 

@@ -9,6 +9,9 @@ export async function shareFile({ fileName, content, mimeType }) {
   URL.revokeObjectURL(link.href);
 }
 
+/** A download leaves no copy with the app. */
+export function deleteSharedFiles() {}
+
 export async function readAssetText(assetModule) {
   const response = await fetch(Asset.fromModule(assetModule).uri);
   return response.text();

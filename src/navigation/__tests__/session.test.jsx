@@ -1,9 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
-import { buildErrorReply, fakeApi, getAccount, goOffline, goOnline, navigateTo, pressButton, readAsyncStorage, renderApp, secureStoreItems, submitSignIn } from '../../../dev/jest';
+import {
+  buildErrorReply,
+  fakeApi,
+  getAccount,
+  goOffline,
+  goOnline,
+  navigateTo,
+  pressButton,
+  readAsyncStorage,
+  renderApp,
+  secureStoreItems,
+  submitSignIn,
+} from '../../../dev/jest';
 import { storageKeys } from '../../config/storageKeys';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const PARTNER_DATA_PATTERN = /Aino|Elias Virtanen|Noora Laine|Bulevardi/;
 const SERVER_ERROR_REPLY = buildErrorReply(503, 'database_unavailable');
@@ -22,6 +38,12 @@ async function queueWriteOffline() {
   await pressButton(user, 'Delete visit');
   await pressButton(user, 'Profile');
   return user;
+}
+
+async function confirmSignOut(user) {
+  await pressButton(user, 'Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton(user, 'Sign out');
 }
 
 async function discardAndSignOut(user) {
@@ -68,13 +90,26 @@ describe('sign-out', () => {
     expect(fakeApi.getRequests('DELETE /visits/:id')).toEqual([]);
   });
 
+  test('deletes the copy of an exported file', async () => {
+    const user = await renderApp('applied');
+    await navigateTo('Privacy');
+    await pressButton(user, /Export my data/);
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    const exportedFile = new File(shareAsync.mock.lastCall[0]);
+    expect(exportedFile.exists).toBe(true);
+    await navigateTo('Profile');
+
+    await confirmSignOut(user);
+
+    await findWelcomeButton();
+    expect(exportedFile.exists).toBe(false);
+  });
+
   test('is possible when the agent fails to load', async () => {
     fakeApi.forceReplies('GET /agents/me', SERVER_ERROR_REPLY);
     const user = await renderApp('partner', { waitsForNavigator: false });
 
-    await pressButton(user, 'Sign out');
-    await screen.findByText('Sign out?');
-    await pressButton(user, 'Sign out');
+    await confirmSignOut(user);
 
     expect(await findWelcomeButton()).toBeOnTheScreen();
   });
@@ -107,12 +142,15 @@ test.each([
 test.each([
   { accountName: 'partner', newStatus: 'suspended', expectedText: 'Your account is suspended' },
   { accountName: 'training', newStatus: 'active', expectedText: 'Portfolio' },
-])('an agent who becomes $newStatus while on Profile gets the first screen of the new role', async ({ accountName, newStatus, expectedText }) => {
-  await renderApp(accountName);
-  await navigateTo('Profile');
-  getAccount(fakeApi.state, accountName).agent.status = newStatus;
+])(
+  'an agent who becomes $newStatus while on Profile gets the first screen of the new role',
+  async ({ accountName, newStatus, expectedText }) => {
+    await renderApp(accountName);
+    await navigateTo('Profile');
+    getAccount(fakeApi.state, accountName).agent.status = newStatus;
 
-  await refetchStaleQueries();
+    await refetchStaleQueries();
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);

@@ -1,7 +1,9 @@
 import { describeError } from '../errorDescription';
 
 test('a description has the error type and the stack frames', () => {
-  expect(describeError(new RangeError('Invalid time value'))).toMatch(/^RangeError\n\s+at .*errorDescription\.test\.js/);
+  expect(describeError(new RangeError('Invalid time value'))).toMatch(
+    /^RangeError\n\s+at .*errorDescription\.test\.js/,
+  );
 });
 
 test('a message line that resembles a stack frame is omitted', () => {

@@ -3,7 +3,10 @@ import { buildTimeline, findNextModule, isActivationRequestDue } from '../applic
 const COMPLETED_AT = '2027-01-09T10:00:00Z';
 
 function buildAgent(statuses) {
-  const statusHistory = statuses.map((status, index) => ({ status, changedAt: `2027-01-0${index + 1}T10:00:00Z` }));
+  const statusHistory = statuses.map((status, index) => ({
+    status,
+    changedAt: `2027-01-0${index + 1}T10:00:00Z`,
+  }));
   return { status: statuses.at(-1), statusHistory };
 }
 
@@ -12,7 +15,12 @@ function getStepStates(statuses) {
 }
 
 test('the timeline separates done, current and upcoming steps', () => {
-  expect(getStepStates(['applied', 'evaluating'])).toEqual(['applied done', 'evaluating current', 'training upcoming', 'active upcoming']);
+  expect(getStepStates(['applied', 'evaluating'])).toEqual([
+    'applied done',
+    'evaluating current',
+    'training upcoming',
+    'active upcoming',
+  ]);
 });
 
 test('a rejection replaces the upcoming steps', () => {
@@ -20,7 +28,15 @@ test('a rejection replaces the upcoming steps', () => {
 });
 
 test('a repeated suspension has its latest date', () => {
-  const agent = buildAgent(['applied', 'evaluating', 'training', 'active', 'suspended', 'active', 'suspended']);
+  const agent = buildAgent([
+    'applied',
+    'evaluating',
+    'training',
+    'active',
+    'suspended',
+    'active',
+    'suspended',
+  ]);
 
   expect(buildTimeline(agent).at(-1).startedAt).toBe('2027-01-07T10:00:00Z');
 });
@@ -29,14 +45,21 @@ test.each([
   { activationRequestedAt: null, completedAt: COMPLETED_AT, expected: true },
   { activationRequestedAt: null, completedAt: null, expected: false },
   { activationRequestedAt: COMPLETED_AT, completedAt: COMPLETED_AT, expected: false },
-])('isActivationRequestDue is $expected for completedAt=$completedAt, activationRequestedAt=$activationRequestedAt', ({ activationRequestedAt, completedAt, expected }) => {
-  const agent = { status: 'training', activationRequestedAt };
+])(
+  'isActivationRequestDue is $expected for completedAt=$completedAt, activationRequestedAt=$activationRequestedAt',
+  ({ activationRequestedAt, completedAt, expected }) => {
+    const agent = { status: 'training', activationRequestedAt };
 
-  expect(isActivationRequestDue(agent, [{ completedAt }])).toBe(expected);
-});
+    expect(isActivationRequestDue(agent, [{ completedAt }])).toBe(expected);
+  },
+);
 
 test('the next module skips completed ones', () => {
-  const trainingModules = [{ id: 'first' }, { id: 'second', completedAt: COMPLETED_AT }, { id: 'third' }];
+  const trainingModules = [
+    { id: 'first' },
+    { id: 'second', completedAt: COMPLETED_AT },
+    { id: 'third' },
+  ];
 
   expect(findNextModule(trainingModules, 'first').id).toBe('third');
 });

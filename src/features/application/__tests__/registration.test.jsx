@@ -5,7 +5,13 @@ import { fakeApi, fillFields, getAccount, pressButton, renderApp } from '../../.
 async function fillRegistration(textByLabel) {
   getAccount(fakeApi.state, 'applied').agent = null;
   const user = await renderApp('applied');
-  await fillFields(user, { 'Full name': 'Laura Niemi', Phone: '+358 40 123 4567', City: 'Oulu', 'Years of experience': '0', ...textByLabel });
+  await fillFields(user, {
+    'Full name': 'Laura Niemi',
+    Phone: '+358 40 123 4567',
+    City: 'Oulu',
+    'Years of experience': '0',
+    ...textByLabel,
+  });
   return user;
 }
 
@@ -20,7 +26,13 @@ test('a registration is sent with normalized values', async () => {
   await consentAndSubmit(user);
 
   await screen.findByText('Status: applied');
-  expect(fakeApi.getRequests('POST /agents')[0].body).toEqual({ fullName: 'Laura Niemi', phone: '+358401234567', city: 'Oulu', experienceYears: 0, consent: true });
+  expect(fakeApi.getRequests('POST /agents')[0].body).toEqual({
+    fullName: 'Laura Niemi',
+    phone: '+358401234567',
+    city: 'Oulu',
+    experienceYears: 0,
+    consent: true,
+  });
 });
 
 test('consent is required', async () => {

@@ -2,7 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import NativeWebViewModule from 'react-native-webview/lib/NativeRNCWebViewModule';
 
-import { buildErrorReply, fakeApi, goOffline, goOnline, pressButton, renderApp, TRAINING_MODULES } from '../../../../dev/jest';
+import {
+  buildErrorReply,
+  fakeApi,
+  goOffline,
+  goOnline,
+  pressButton,
+  renderApp,
+  TRAINING_MODULES,
+} from '../../../../dev/jest';
 
 const [FIRST_MODULE, LAST_MODULE] = TRAINING_MODULES;
 
@@ -40,7 +48,9 @@ test("a lesson's link opens outside the WebView", async () => {
   const { webView } = await openFirstLesson();
   const url = 'https://doorfolio.example/guide';
 
-  await fireEvent(webView, 'shouldStartLoadWithRequest', { nativeEvent: { url, lockIdentifier: 1 } });
+  await fireEvent(webView, 'shouldStartLoadWithRequest', {
+    nativeEvent: { url, lockIdentifier: 1 },
+  });
 
   expect(Linking.openURL).toHaveBeenCalledWith(url);
   expect(NativeWebViewModule.shouldStartLoadWithLockIdentifier).toHaveBeenCalledWith(false, 1);

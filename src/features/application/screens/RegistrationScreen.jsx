@@ -27,8 +27,7 @@ export default function RegistrationScreen() {
 
   // An invalid text input scrolls into view by taking the focus, which a checkbox cannot do.
   function revealConsentError(errors) {
-    if (Object.keys(errors).every((name) => name === 'consent'))
-      scrollRef.current.scrollToEnd();
+    if (Object.keys(errors).every((name) => name === 'consent')) scrollRef.current.scrollToEnd();
   }
 
   const { form, submitProps, getNextFieldProps } = useMutationForm({

@@ -1,6 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { fakeApi, fillFields, getAccount, goOffline, navigateTo, pressButton, renderApp } from '../../../../dev/jest';
+import {
+  fakeApi,
+  fillFields,
+  getAccount,
+  goOffline,
+  navigateTo,
+  pressButton,
+  renderApp,
+} from '../../../../dev/jest';
 
 const getPartner = () => getAccount(fakeApi.state, 'partner');
 
@@ -32,9 +40,11 @@ test('the chosen reminder time is saved', async () => {
   const user = await openScreen('Profile');
   await pressButton(user, /Reminder time/);
 
-  await user.press(await screen.findByRole('radio', { name: '1 hour before' }));
+  await user.press(await screen.findByRole('radio', { name: /1 hour before/ }));
 
-  await waitFor(() => expect(getPartner().agent.notificationPreferences.reminderLeadMinutes).toBe(60));
+  await waitFor(() =>
+    expect(getPartner().agent.notificationPreferences.reminderLeadMinutes).toBe(60),
+  );
 });
 
 test('an emptied public email is cleared', async () => {
@@ -60,7 +70,10 @@ test('a new account holder keeps the saved IBAN', async () => {
   const { iban } = getPartner().agent;
   const user = await openScreen('PayoutAccount');
 
-  await fillFields(user, { 'Account holder': 'Korhonen Oy', 'Your Doorfolio password': getPartner().password });
+  await fillFields(user, {
+    'Account holder': 'Korhonen Oy',
+    'Your Doorfolio password': getPartner().password,
+  });
   await pressButton(user, 'Save');
 
   await screen.findByText('Payout account saved');
