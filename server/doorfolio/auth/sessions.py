@@ -94,5 +94,7 @@ async def end_all_sessions(
 
 async def delete_expired_sessions() -> None:
     cutoff_time = get_current_time() - SESSION_IDLE_TIMEOUT
+    statement = delete(AccountSession).where(AccountSession.last_used_at <= cutoff_time)
     async with open_db_session() as db_session:
-        await db_session.execute(delete(AccountSession).where(AccountSession.last_used_at <= cutoff_time))
+        for session_id in await db_session.scalars(statement.returning(AccountSession.id)):
+            await publish_session_ended(db_session, session_id)

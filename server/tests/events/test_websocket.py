@@ -8,6 +8,7 @@ from sqlalchemy import delete, update
 from websockets.asyncio.client import connect
 from websockets.exceptions import ConnectionClosed
 
+from doorfolio.auth.sessions import delete_expired_sessions
 from doorfolio.database import get_engine, open_db_session
 from doorfolio.events.publisher import Event, EventType, publish_agent_event, publish_event
 from doorfolio.models.account import AccountSession
@@ -146,6 +147,16 @@ async def test_sign_out_closes_the_socket_with_4401(subscribe_agent, agent, clie
     socket = await subscribe_agent(agent, token)
 
     await client.delete("/auth/session", headers=build_auth_headers(token))
+
+    assert await receive_close_code(socket) == 4401
+
+
+async def test_session_expiry_closes_the_socket_with_4401(subscribe_agent, agent):
+    socket = await subscribe_agent(agent)
+    async with open_db_session() as db_session:
+        await db_session.execute(update(AccountSession).values(last_used_at=get_time_from_now(days=-31)))
+
+    await delete_expired_sessions()
 
     assert await receive_close_code(socket) == 4401
 
