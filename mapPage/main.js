@@ -7,7 +7,7 @@ import { addMessageListener, readArchiveBytes, sendMessage } from './bridge';
 import { PALETTES } from './palettes';
 import { ARCHIVE_KEY, createStyle, LABEL_FONT, PIN_SPACER_IMAGE } from './style';
 
-const INITIAL_ZOOM = 15.6;
+const INITIAL_ZOOM = 15.2;
 const MAX_ZOOM = 18;
 const PIN_WIDTH = 34;
 const PIN_HEIGHT = 44;

@@ -116,7 +116,7 @@ function createLabelLayers(palette) {
       color: palette.districtLabel,
       filter: matchClass('suburb', 'quarter'),
       layout: { 'text-transform': 'uppercase', 'text-letter-spacing': 0.14 },
-      maxzoom: 15.5,
+      maxzoom: 15,
     },
   ];
 

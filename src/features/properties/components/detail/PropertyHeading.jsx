@@ -8,27 +8,29 @@ import StatePill from '../StatePill';
 
 export default function PropertyHeading({ property, state }) {
   const { t } = useTranslation();
-  const address = `${property.addressLine}, ${property.district}`;
 
   return (
-    <View className="-mb-2">
+    <View>
+      <View className="mb-1.5 flex-row items-center justify-between gap-3">
+        <Text variant="label" color="link" className="shrink">
+          {`${property.district}, ${property.city}`}
+        </Text>
+        <StatePill state={state} />
+      </View>
       <Text role="heading" variant="title">
         {property.title}
       </Text>
-      <View className="-mt-1 flex-row items-center justify-between gap-3">
-        <Pressable
-          role="button"
-          aria-label={t('properties.detail.copyAddress', { address })}
-          onPress={() => copyAddress(property)}
-          className="min-h-target shrink flex-row items-center gap-2 py-2 active:opacity-60"
-        >
-          <Text variant="detail" color="secondary" className="shrink">
-            {address}
-          </Text>
-          <Icon name="content-copy" size={16} color="link" />
-        </Pressable>
-        <StatePill state={state} />
-      </View>
+      <Pressable
+        role="button"
+        aria-label={t('properties.detail.copyAddress', { address: property.addressLine })}
+        onPress={() => copyAddress(property)}
+        className="-my-2 min-h-target max-w-full flex-row items-center gap-2 self-start py-2.5 active:opacity-60"
+      >
+        <Text color="secondary" className="shrink">
+          {property.addressLine}
+        </Text>
+        <Icon name="content-copy" size={16} color="link" />
+      </Pressable>
     </View>
   );
 }

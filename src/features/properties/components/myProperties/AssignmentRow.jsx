@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import Photo from '../../../../components/Photo';
 import Pill from '../../../../components/Pill';
 import Row from '../../../../components/Row';
+import { useIsNarrow } from '../../../../hooks/useIsNarrow';
 import { formatAmount } from '../../../../utils/numberFormat';
 import { describeAssignment } from '../../assignmentFormat';
 import StatePill from '../StatePill';
@@ -25,6 +26,7 @@ function GroupPill({ groupName, entry: { assignment, upcomingVisits } }) {
 
 export default function AssignmentRow({ groupName, entry, now }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { property } = entry.assignment;
 
   return (
@@ -32,7 +34,7 @@ export default function AssignmentRow({ groupName, entry, now }) {
       leading={
         <Photo
           path={property.images[0]?.thumbnailUrl}
-          className="h-[68px] w-[68px] rounded-control"
+          className={`rounded-control ${isNarrow ? 'h-12 w-12 self-start' : 'h-[68px] w-[68px]'}`}
         />
       }
       title={property.addressLine}

@@ -10,7 +10,7 @@ export default function FilterBar({ filters, onChange }) {
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="gap-2 px-4 pb-2 pt-3"
+        contentContainerClassName="gap-2 px-4 pb-1.5 pt-3"
       >
         <ChoiceFilter
           filterKey="district"

@@ -18,7 +18,6 @@ export default function PropertyCard({ property }) {
 
   return (
     <Card
-      aria-label={t('properties.portfolio.cardLabel', { title, district, roomsAndArea, rent })}
       onPress={() => navigation.navigate('PropertyDetail', { propertyId: property.id })}
       className="mb-3"
     >
