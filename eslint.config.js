@@ -14,7 +14,12 @@ const LAYERS = [
   ['services', 'stores'],
   ['config', 'locales', 'styles', 'utils'],
 ];
-const FEATURE_LAYERS = [['home'], ['properties', 'accessCodes'], ['visits'], ['assignments']];
+const FEATURE_LAYERS = [
+  ['home'],
+  ['properties', 'accessCodes', 'notifications'],
+  ['visits'],
+  ['assignments'],
+];
 
 const INTL_APIS_MISSING_IN_HERMES = [
   'DisplayNames',

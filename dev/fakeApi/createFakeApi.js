@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import cors from 'cors';
 import express from 'express';
 
+import { createEventSockets } from './createEventSockets.js';
 import { createState } from './fixtures.js';
 import { buildErrorReply, HttpError } from './replies.js';
 import { ROUTES } from './routes/index.js';
@@ -60,6 +61,7 @@ export function createFakeApi() {
   const fakeApi = {
     state: createState(),
     requests: [],
+    eventSockets: createEventSockets(server),
 
     /** Returns the `{ params, query, body }` of each request to the route, oldest first. */
     getRequests: (routeName) =>
@@ -97,6 +99,7 @@ export function createFakeApi() {
     },
 
     close() {
+      fakeApi.eventSockets.terminateAll();
       server.close();
       server.closeAllConnections();
     },

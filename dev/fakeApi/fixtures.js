@@ -8,6 +8,7 @@ import {
   buildAccount,
   buildAgent,
   buildAssignment,
+  buildNotification,
   buildProperty,
   buildVisit,
   MONTHLY_RATE,
@@ -73,6 +74,19 @@ export function addVisit(state, { startsInMinutes = 240, ...fields } = {}) {
   const visit = buildVisit({ agentId, propertyId, start, ...fields });
   state.visits.push(visit);
   return visit;
+}
+
+/** Adds an unread notification about the first assignment to the account 'partner'. Returns it. */
+export function addNotification(state, fields) {
+  const { id: propertyId, addressLine } = state.assignments[0].property;
+  const notification = buildNotification({
+    kind: 'assignment_marketing',
+    propertyId,
+    addressLine,
+    ...fields,
+  });
+  getAccount(state, 'partner').notifications.unshift(notification);
+  return notification;
 }
 
 export function createState() {

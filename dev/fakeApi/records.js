@@ -13,7 +13,7 @@ const STATUS_HISTORIES = {
 };
 
 export function buildAccount(fields) {
-  return { id: randomUUID(), agent: null, completionTimes: {}, ...fields };
+  return { id: randomUUID(), agent: null, notifications: [], completionTimes: {}, ...fields };
 }
 
 export function buildSession(fields) {
@@ -97,6 +97,21 @@ export function buildAssignment({ property, monthlyRent = null, ...fields }) {
     monthlyRent,
     monthlyCommission: monthlyRent && monthlyRent * MONTHLY_RATE,
     currency: property.currency,
+    ...fields,
+  };
+}
+
+export function buildNotification(fields) {
+  return {
+    id: randomUUID(),
+    createdAt: new Date().toISOString(),
+    readAt: null,
+    visitId: null,
+    start: null,
+    prospectNames: [],
+    amount: null,
+    currency: null,
+    period: null,
     ...fields,
   };
 }

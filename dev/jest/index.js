@@ -1,7 +1,7 @@
 export { fakeApi, goOffline, goOnline, navigateTo, renderApp, restartApp } from './renderApp';
-export { notificationCenter } from './notifications';
+export { notificationCenter, tapNotification } from './notifications';
 export { secureStoreItems } from './secureStore';
 export { fillFields, pressButton, readAsyncStorage, submitSignIn } from './steps';
-export { addAssignment, addVisit, getAccount } from '../fakeApi/fixtures';
+export { addAssignment, addNotification, addVisit, getAccount } from '../fakeApi/fixtures';
 export { buildErrorReply } from '../fakeApi/replies';
 export { TRAINING_MODULES } from '../fakeApi/routes/training';

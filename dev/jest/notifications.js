@@ -1,3 +1,5 @@
+import { create } from 'zustand';
+
 export { AndroidImportance } from 'expo-notifications/build/NotificationChannelManager.types';
 export { SchedulableTriggerInputTypes } from 'expo-notifications/build/Notifications.types';
 
@@ -6,6 +8,7 @@ export const notificationCenter = {};
 
 export function resetNotificationCenter() {
   Object.assign(notificationCenter, {
+    allowsExactAlarms: true,
     permissionStatus: 'undetermined',
     promptResult: 'granted',
     scheduledRequests: new Map(),
@@ -39,13 +42,26 @@ export async function cancelAllScheduledNotificationsAsync() {
   notificationCenter.scheduledRequests.clear();
 }
 
-const createSubscription = () => ({ remove: jest.fn() });
+export async function getExactAlarmPermissionsAsync() {
+  return { granted: notificationCenter.allowsExactAlarms, canAskAgain: true };
+}
 
-export const addNotificationReceivedListener = jest.fn(createSubscription);
-export const addNotificationResponseReceivedListener = jest.fn(createSubscription);
-export const clearLastNotificationResponse = jest.fn();
+const useResponseStore = create(() => ({ response: null }));
+
+/** Simulates a tap on the system notification of `request`, also before the app starts. */
+export function tapNotification(request) {
+  useResponseStore.setState({ response: { notification: { request } } });
+}
+
+export function useLastNotificationResponse() {
+  return useResponseStore((state) => state.response);
+}
+
+export function clearLastNotificationResponse() {
+  useResponseStore.setState({ response: null });
+}
+
 export const dismissAllNotificationsAsync = jest.fn(async () => {});
-export const getLastNotificationResponse = jest.fn(() => null);
+export const dismissNotificationAsync = jest.fn(async () => {});
+export const requestExactAlarmPermissionsAsync = jest.fn(getExactAlarmPermissionsAsync);
 export const setNotificationChannelAsync = jest.fn(async () => null);
-export const setNotificationHandler = jest.fn();
-export const useLastNotificationResponse = jest.fn(() => null);

@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 import App from '../../App';
 import DateTimePicker from './standIns/DateTimePicker';
 import * as files from './standIns/files';
+import * as notifications from './standIns/notifications';
 import PhotoViewer from './standIns/PhotoViewer';
 import * as secureStore from './standIns/secureStore';
 import WebView from './standIns/WebView';
@@ -18,6 +19,7 @@ const nativeModules = {
   DateTimePicker,
   WebView,
   files,
+  notifications,
   secureStore,
 };
 

@@ -43,6 +43,14 @@ const PARTNER_SCREENS = [
   { routeName: 'Tabs', expectedText: 'Home' },
   { routeName: 'Home', expectedText: 'Home' },
 
+  // Access codes and notifications
+  {
+    routeName: 'AccessCode',
+    expectedText: 'Valid today, 09:55 – 10:55',
+    getParams: (state) => ({ visitId: state.visits[0].id }),
+  },
+  { routeName: 'Notifications', expectedText: 'No notifications yet' },
+
   // Properties
   { routeName: 'Portfolio', expectedText: '3 available in Helsinki' },
   { routeName: 'MyProperties', expectedText: '2 of 30 properties' },

@@ -3,15 +3,19 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { partnerKeys } from '../config/queryKeys';
 import { useNativeModules } from '../contexts/NativeModulesContext';
+import { eraseAllAccessCodes } from '../features/accessCodes/accessCodeStore';
+import { cancelReminders } from '../features/notifications/reminders/reminderSchedule';
 import { eraseWrites } from '../features/visits/queue/queueStore';
 import { useSessionStore } from '../stores/sessionStore';
 
 /** Erases partner data on suspension and when the session ends. Only sign-out erases the queue. */
 export function useAccountDataCleanup({ isSuspended }) {
   const queryClient = useQueryClient();
-  const { files } = useNativeModules();
+  const { files, notifications } = useNativeModules();
 
   const erasePartnerData = useEffectEvent(() => {
+    eraseAllAccessCodes();
+    cancelReminders(notifications);
     queryClient.removeQueries({ queryKey: partnerKeys.all() });
   });
 

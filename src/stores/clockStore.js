@@ -17,3 +17,8 @@ export function recordServerTime(dateHeader) {
 export function getNow() {
   return new Date(Date.now() + useClockStore.getState().serverOffsetMs);
 }
+
+/** Converts an instant on the server's clock for a system service that follows the phone's. */
+export function toPhoneTime(serverTime) {
+  return new Date(new Date(serverTime).getTime() - useClockStore.getState().serverOffsetMs);
+}

@@ -4,7 +4,7 @@ import { addDays } from 'date-fns/addDays';
 
 import openApi from '../../../server/openapi.json';
 import { createFakeApi } from '../createFakeApi';
-import { getAccount } from '../fixtures';
+import { addNotification, getAccount } from '../fixtures';
 import { buildSession } from '../records';
 import { buildErrorReply } from '../replies';
 import { ROUTES } from '../routes';
@@ -115,6 +115,16 @@ const CASES = [
       return { body: { propertyId: getAvailablePropertyId() } };
     },
   ],
+
+  [
+    'GET /notifications',
+    200,
+    () => {
+      addNotification(fakeApi.state);
+    },
+  ],
+  ['POST /notifications/read', 204],
+  ['POST /notifications/:id/read', 204, () => ({ id: addNotification(fakeApi.state).id })],
 
   ['GET /visits', 200],
   ['POST /visits', 201, () => ({ body: buildVisitBody() })],

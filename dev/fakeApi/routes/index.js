@@ -2,6 +2,7 @@ import { accessCodeRoutes } from './accessCodes.js';
 import { agentRoutes } from './agents.js';
 import { assignmentRoutes } from './assignments.js';
 import { authRoutes } from './auth.js';
+import { notificationRoutes } from './notifications.js';
 import { platformRoutes } from './platform.js';
 import { privacyRoutes } from './privacy.js';
 import { propertyRoutes } from './properties.js';
@@ -18,6 +19,7 @@ export const ROUTES = {
   ...agentRoutes,
   ...assignmentRoutes,
   ...authRoutes,
+  ...notificationRoutes,
   ...platformRoutes,
   ...privacyRoutes,
   ...propertyRoutes,

@@ -18,6 +18,10 @@ export function getAccessWindowStart(visit) {
   return subMinutes(visit.start, ACCESS_WINDOW_LEAD_MINUTES);
 }
 
+export function getCodeExpiry(visit) {
+  return addMinutes(getVisitEnd(visit), CODE_GRACE_MINUTES);
+}
+
 export function isDeletedOnServer(visit) {
   return visit.failedWrite?.error.code === 'not_found';
 }
@@ -54,8 +58,9 @@ export function needsOutcome(visit, now) {
 
 /** Returns true for a scheduled visit, and for a done one whose code may still be valid. */
 export function canOpenAccessCode(visit, now) {
-  const codeExpiry = addMinutes(getVisitEnd(visit), CODE_GRACE_MINUTES);
-  return isScheduled(visit) || (isBooked(visit) && visit.status === 'done' && now < codeExpiry);
+  return (
+    isScheduled(visit) || (isBooked(visit) && visit.status === 'done' && now < getCodeExpiry(visit))
+  );
 }
 
 /** Returns the minutes that one extension adds: 0 at the maximum duration. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import RowGroup from '../../../components/RowGroup';
 import SectionHeader from '../../../components/SectionHeader';
+import NotificationPermissionNotice from '../../notifications/components/NotificationPermissionNotice';
 import ReminderTimeRow from './ReminderTimeRow';
 import SettingSwitchRow from './SettingSwitchRow';
 
@@ -30,6 +31,7 @@ export default function NotificationPreferences({ agent }) {
         <PreferenceRow name="propertyUpdates" />
         <PreferenceRow name="payouts" />
       </RowGroup>
+      <NotificationPermissionNotice />
     </>
   );
 }

@@ -1,0 +1,13 @@
+import { WebSocketServer } from 'ws';
+
+/** Accepts /events on `server`. The fake's routes publish nothing: a test sends each event itself. */
+export function createEventSockets(server) {
+  const { clients } = new WebSocketServer({ server, path: '/events' });
+
+  return {
+    getCount: () => clients.size,
+    sendEvent: (event) => clients.forEach((socket) => socket.send(JSON.stringify(event))),
+    closeAll: (closeCode) => clients.forEach((socket) => socket.close(closeCode)),
+    terminateAll: () => clients.forEach((socket) => socket.terminate()),
+  };
+}

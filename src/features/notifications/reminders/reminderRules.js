@@ -1,0 +1,68 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
+import { findLatestAssignment } from '../../assignments/assignmentRules';
+import { isUpcoming } from '../../visits/visitRules';
+
+// iOS keeps only the 64 pending notifications that fire soonest.
+const MAX_SYSTEM_REMINDER_COUNT = 64;
+
+/**
+ * @typedef {object} PlanEntry
+ * @property {number} dueAt Milliseconds on the server's clock.
+ * @property {'system' | 'app'} presenter
+ * @property {boolean} isDelivered
+ */
+
+/** As on the server, a visit has one reminder for each start that it has had. */
+export function getReminderId({ visitId, start }) {
+  return `${visitId}.${new Date(start).getTime()}`;
+}
+
+/** Returns a reminder for each upcoming visit, with the fields of the server's notification. */
+export function buildReminders({ visits, assignments, preferences, now }) {
+  if (!preferences.visitReminders) return [];
+
+  return visits
+    .filter((visit) => isUpcoming(visit, now))
+    .map(({ id: visitId, start, propertyId, prospectName }) => ({
+      id: getReminderId({ visitId, start }),
+      kind: 'visit_reminder',
+      visitId,
+      start,
+      addressLine: findLatestAssignment(assignments, propertyId)?.property.addressLine,
+      prospectNames: [prospectName],
+      dueAt: subMinutes(start, preferences.reminderLeadMinutes).getTime(),
+    }));
+}
+
+function wasDeliveredBySystem(entry, now) {
+  return entry?.presenter === 'system' && entry.dueAt <= now;
+}
+
+/**
+ * Decides who presents each of `reminders`, which are ordered by `dueAt`. Returns the new `plan`
+ * (`{ [id]: PlanEntry }`), the `systemReminders` to schedule and the `dueReminders` to show now.
+ * A reminder that is already due when first seen is skipped: its visit was only just booked.
+ */
+export function planReminders({ reminders, previousPlan, isGranted, isForeground, now }) {
+  const plan = {};
+  const systemReminders = [];
+  const dueReminders = [];
+
+  for (const reminder of reminders) {
+    const { id, dueAt } = reminder;
+    const previousEntry = previousPlan[id];
+
+    if (previousEntry?.isDelivered || wasDeliveredBySystem(previousEntry, now)) {
+      plan[id] = { ...previousEntry, isDelivered: true };
+    } else if (dueAt > now) {
+      const usesSystem = isGranted && systemReminders.length < MAX_SYSTEM_REMINDER_COUNT;
+      if (usesSystem) systemReminders.push(reminder);
+      plan[id] = { dueAt, presenter: usesSystem ? 'system' : 'app', isDelivered: false };
+    } else if (previousEntry) {
+      if (isForeground) dueReminders.push(reminder);
+      plan[id] = { dueAt, presenter: 'app', isDelivered: isForeground };
+    }
+  }
+  return { plan, systemReminders, dueReminders };
+}
