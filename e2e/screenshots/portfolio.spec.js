@@ -1,0 +1,89 @@
+import {
+  captureScreen,
+  createPartner,
+  expect,
+  goOffline,
+  signInSeededAccount,
+  test,
+} from '../support';
+import { openTab } from '../support/propertyScreens';
+
+const PORTFOLIO_URL = /\/properties\?/;
+
+async function openPortfolio(openApp, options) {
+  const page = await openApp(await signInSeededAccount('partner'), options);
+  await openTab(page, 'Portfolio');
+  return page;
+}
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+test('Portfolio', async ({ openApp }) => {
+  const page = await openPortfolio(openApp);
+  await expect(page.getByText(/\d+ available in Helsinki/)).toBeVisible();
+  await captureScreen(page, 'portfolio');
+
+  await pressButton(page, /^Sort/);
+  await captureScreen(page, 'portfolio-sort');
+  await page.getByRole('radio', { name: 'Newest first' }).click();
+
+  await goOffline(page);
+  await expect(page.getByText("You're offline.").last()).toBeVisible();
+  await captureScreen(page, 'portfolio-offline');
+});
+
+test('Portfolio filters', async ({ openApp }) => {
+  const page = await openPortfolio(openApp);
+
+  await pressButton(page, 'District');
+  await page.getByRole('radio', { name: 'Kamppi' }).click();
+  await captureScreen(page, 'portfolio-district');
+  await pressButton(page, /^Show \d+/);
+
+  await pressButton(page, 'Rooms');
+  await page.getByRole('radio', { name: '2 rooms' }).click();
+  await captureScreen(page, 'portfolio-rooms');
+  await pressButton(page, /^Show \d+/);
+  await expect(page.getByRole('button', { name: 'Clear filters' })).toBeVisible();
+  await captureScreen(page, 'portfolio-filtered');
+
+  await pressButton(page, 'Rent');
+  await page.getByRole('textbox', { name: 'Minimum' }).fill('100');
+  await page.getByRole('textbox', { name: 'Maximum' }).fill('1,2,3');
+  await pressButton(page, 'Show properties');
+  await expect(page.getByText('Enter an amount like')).toBeVisible();
+  await captureScreen(page, 'portfolio-rent-validation');
+
+  await page.getByRole('textbox', { name: 'Maximum' }).fill('200');
+  await pressButton(page, 'Show 0 properties');
+  await expect(page.getByText('Nothing matches your filters')).toBeVisible();
+  await captureScreen(page, 'portfolio-no-matches');
+});
+
+test('Portfolio of a city without properties', async ({ openApp }) => {
+  const page = await openApp(await createPartner());
+  await openTab(page, 'Portfolio');
+  await expect(page.getByText('No properties available in your city yet')).toBeVisible();
+
+  await captureScreen(page, 'portfolio-empty');
+});
+
+test('Portfolio while loading', async ({ openApp }) => {
+  const page = await openPortfolio(openApp, {
+    beforeLoad: (newPage) => newPage.route(PORTFOLIO_URL, () => {}),
+  });
+
+  await captureScreen(page, 'portfolio-loading');
+});
+
+test('Portfolio after a failed request', async ({ openApp }) => {
+  const page = await openPortfolio(openApp, {
+    beforeLoad: (newPage) =>
+      newPage.route(PORTFOLIO_URL, (route) => route.fulfill({ status: 500 })),
+  });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+
+  await captureScreen(page, 'portfolio-error');
+});

@@ -1,0 +1,155 @@
+import {
+  captureScreen,
+  confirmLease,
+  createPartner,
+  createProperty,
+  createVisit,
+  expect,
+  goOffline,
+  goOnline,
+  operations,
+  reserveProperty,
+  signInSeededAccount,
+  test,
+} from '../support';
+import {
+  createAssignments,
+  MAPPED_LOCATION,
+  openProperty,
+  openTab,
+} from '../support/propertyScreens';
+
+const ASSIGNMENTS_URL = /\/assignments\?/;
+const LONG_TEXTS = {
+  title: 'Exceptionally spacious top-floor family residence with a glazed balcony and sea views',
+  addressLine: 'Pohjoinen Makasiinikatu 128 B, staircase C, apartment 1204',
+  district: 'Kaartinkaupunki and the Southern Harbour Waterfront Quarter',
+  rooms: 12,
+  areaSqm: 312.5,
+  rent: 12850.5,
+  deposit: 38551.5,
+};
+
+function scrollToHeading(page, name) {
+  return page
+    .getByRole('heading', { name })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+}
+
+async function waitForMap(page) {
+  await expect(page.getByLabel('Loading the map')).toHaveCount(0, { timeout: 60_000 });
+}
+
+test('Property Detail of an available property', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'));
+  await openProperty(page, 'Portfolio', '/ month');
+  await waitForMap(page);
+  await captureScreen(page, 'property');
+
+  await page.getByRole('button', { name: 'Open photo 1' }).click();
+  await captureScreen(page, 'property-photos');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'Reserve exclusively' }).click();
+  await captureScreen(page, 'property-reserve');
+  await goOffline(page);
+  await captureScreen(page, 'property-reserve-offline');
+  await goOnline(page);
+  await page.getByRole('button', { name: 'Not now' }).click();
+
+  await scrollToHeading(page, 'Amenities');
+  await captureScreen(page, 'property-scrolled');
+
+  await page.getByRole('button', { name: 'Open the map' }).click();
+  await expect(page.getByRole('heading', { name: 'Map' })).toBeVisible();
+  await waitForMap(page);
+  await captureScreen(page, 'property-map');
+});
+
+test('Property Detail with long texts, at the limit and taken', async ({ openApp }) => {
+  const partner = await createPartner();
+  await createAssignments(partner, 30);
+  const property = await createProperty(partner, LONG_TEXTS);
+  const page = await openApp(partner);
+  await openTab(page, 'Portfolio');
+  await expect(page.getByText('You hold 30 of 30')).toBeVisible();
+  await captureScreen(page, 'portfolio-long');
+
+  await openProperty(page, 'Portfolio', property.title);
+  await captureScreen(page, 'property-limit');
+
+  await reserveProperty(await createPartner({ city: partner.agent.city }), property);
+  await expect(page.getByText('Already taken')).toBeVisible();
+  await captureScreen(page, 'property-taken');
+});
+
+test('My Properties and a property with visits', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'));
+  await openTab(page, 'My Properties');
+  await expect(page.getByRole('heading', { name: 'Visiting' })).toBeVisible();
+  await captureScreen(page, 'my-properties');
+
+  await openProperty(page, 'My Properties', 'upcoming visits');
+  await waitForMap(page);
+  await captureScreen(page, 'property-own');
+
+  await scrollToHeading(page, 'Upcoming visits');
+  await captureScreen(page, 'property-visits');
+});
+
+test('My Properties with a lease, a withdrawal and a later visit', async ({ openApp }) => {
+  const partner = await createPartner();
+  const photoNames = ['living-room-04.jpg'];
+  const leasedProperty = await createProperty(partner, { ...MAPPED_LOCATION, photoNames });
+  await confirmLease(await reserveProperty(partner, leasedProperty));
+  const withdrawnAssignment = await reserveProperty(partner, await createProperty(partner));
+  await operations.patch(`/operations/assignments/${withdrawnAssignment.id}`, { state: 'ended' });
+  const visitedProperty = await createProperty(partner, { ...LONG_TEXTS, photoNames });
+  await reserveProperty(partner, visitedProperty);
+  await createVisit(partner, visitedProperty, { startsInMinutes: 3 * 24 * 60 });
+  const page = await openApp(partner);
+
+  await openProperty(page, 'My Properties', 'Lease ends');
+  await waitForMap(page);
+  await captureScreen(page, 'property-leased');
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await goOffline(page);
+  await captureScreen(page, 'my-properties-offline');
+
+  await openProperty(page, 'My Properties', 'upcoming visit');
+  await waitForMap(page);
+  await scrollToHeading(page, 'Location');
+  await captureScreen(page, 'property-outside-map');
+
+  await page.getByRole('button', { name: 'Access Code', exact: true }).click();
+  await captureScreen(page, 'property-code-too-early');
+});
+
+test('My Properties of a new partner', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('new-partner'));
+  await openTab(page, 'My Properties');
+  await expect(page.getByText('No properties yet')).toBeVisible();
+
+  await captureScreen(page, 'my-properties-empty');
+});
+
+test('My Properties while loading', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'), {
+    beforeLoad: (newPage) => newPage.route(ASSIGNMENTS_URL, () => {}),
+  });
+  await openTab(page, 'My Properties');
+
+  await captureScreen(page, 'my-properties-loading');
+});
+
+test('My Properties after a failed request', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'), {
+    beforeLoad: (newPage) =>
+      newPage.route(ASSIGNMENTS_URL, (route) => route.fulfill({ status: 500 })),
+  });
+  await openTab(page, 'My Properties');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+
+  await captureScreen(page, 'my-properties-error');
+});
