@@ -17,7 +17,8 @@ test('the mailed code sets a new password and signs in', async ({ openApp }) => 
   await fillFields(page, { Email: email });
   await clickButton(page, 'Forgot password?');
   await clickButton(page, 'Send code');
-  const [, code] = (await mailSink.waitForMessage(email)).body.match(/code is (\d{6})/);
+  const codePattern = /code is (\d{6})/;
+  const [, code] = (await mailSink.waitForMessage(email, codePattern)).body.match(codePattern);
 
   await fillFields(page, { '6-digit code': code, 'New password': NEW_PASSWORD });
   await clickButton(page, 'Save and sign in');

@@ -24,9 +24,11 @@ export const mailSink = {
     return mailClient.get('/messages', { params: { to } });
   },
 
-  /** Waits until `to` has a message and returns the newest one. */
-  async waitForMessage(to) {
-    await expect.poll(() => mailSink.listMessages(to)).not.toHaveLength(0);
-    return (await mailSink.listMessages(to)).at(-1);
+  /** Waits for a message to `to` whose body matches `bodyPattern`, and returns the newest. */
+  async waitForMessage(to, bodyPattern = /./) {
+    const findMessage = async () =>
+      (await mailSink.listMessages(to)).findLast(({ body }) => bodyPattern.test(body));
+    await expect.poll(findMessage).toBeDefined();
+    return findMessage();
   },
 };
