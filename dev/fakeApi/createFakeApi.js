@@ -80,6 +80,16 @@ export function createFakeApi() {
       });
     },
 
+    /** Applies the next request, and holds its response until the returned function is called. */
+    holdNextResponse(routeName) {
+      const { promise: released, resolve: releaseResponse } = Promise.withResolvers();
+      interceptNext(routeName, (getNormalReply) => {
+        const reply = getNormalReply();
+        return released.then(() => reply);
+      });
+      return releaseResponse;
+    },
+
     /** Leaves every request pending, until the returned function is called. */
     pauseRequests(routeName) {
       const { promise: resumed, resolve: resumeRequests } = Promise.withResolvers();

@@ -1,4 +1,6 @@
 export { fakeApi, goOffline, goOnline, navigateTo, renderApp, restartApp } from './renderApp';
+export { goToBackground, goToForeground, spendMinutesInBackground } from './appState';
+export { sendEvent, waitForSocketCount } from './events';
 export { notificationCenter, tapNotification } from './notifications';
 export { secureStoreItems } from './secureStore';
 export { fillFields, pressButton, readAsyncStorage, submitSignIn } from './steps';

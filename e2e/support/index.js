@@ -1,5 +1,6 @@
 export { expect } from '@playwright/test';
 
+export * from './accessCodes';
 export * from './accounts';
 export { captureScreen } from './captureScreen';
 export { test } from './fixtures';

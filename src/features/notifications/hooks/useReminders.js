@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useNativeModules } from '../../../contexts/NativeModulesContext';
@@ -38,7 +39,6 @@ export function useReminders() {
   const isForeground = useIsForeground();
   const now = useNow();
   const reminders = useUpcomingReminders(now);
-  const [plan, setPlan] = useState({});
 
   // Only one toast shows at a time, so reminders that are due together share it.
   function showReminders(dueReminders) {
@@ -64,20 +64,15 @@ export function useReminders() {
     }
   }
 
-  const applyReminders = useEffectEvent(async () => {
+  const scheduleMutation = useMutation({
+    mutationFn: (options) => synchronizeReminders(notifications, options),
+    onSuccess: ({ dueReminders }) => showReminders(dueReminders),
+    onError: (error) => reportDiagnostic('reminder_scheduling_failed', error.message),
+  });
+
+  const applyReminders = useEffectEvent(() => {
     if (!reminders || !status) return;
-    try {
-      const isGranted = status === 'granted';
-      const result = await synchronizeReminders(notifications, {
-        reminders,
-        isGranted,
-        isForeground,
-      });
-      showReminders(result.dueReminders);
-      setPlan(result.plan);
-    } catch (error) {
-      reportDiagnostic('reminder_scheduling_failed', error.message);
-    }
+    scheduleMutation.mutate({ reminders, isGranted: status === 'granted', isForeground });
   });
 
   // The list is rebuilt on each render, so the effect depends on its content.
@@ -87,5 +82,5 @@ export function useReminders() {
     applyReminders();
   }, [dueCount, isForeground, needsExactAlarms, remindersJson, serverOffsetMs, status]);
 
-  return plan;
+  return scheduleMutation.data?.plan ?? {};
 }

@@ -1,0 +1,118 @@
+import {
+  ADJUSTABLE_CLOCK,
+  advanceClock,
+  captureScreen,
+  clickButton,
+  clickSheetButton,
+  confirmLease,
+  createPartnerWithVisit,
+  expect,
+  goOffline,
+  lockSimulator,
+  openAccessCode,
+  operations,
+  test,
+} from '../support';
+
+async function captureState(page, name, expectedText) {
+  await expect(page.getByText(expectedText).last()).toBeVisible();
+  await captureScreen(page, `access-code-${name}`);
+}
+
+test('Access Code from issue to expiry', async ({ openApp }) => {
+  const { partner, property, visit } = await createPartnerWithVisit({
+    property: { lockName: 'Apartment door, A 7' },
+  });
+  await lockSimulator.setBehavior(property.lockId, { nextCode: '482913' });
+  const page = await openApp(partner, ADJUSTABLE_CLOCK);
+  await openAccessCode(page, visit);
+  await captureState(page, 'valid', '482 913');
+
+  await lockSimulator.setBehavior(property.lockId, { mode: 'fail' });
+  await clickButton(page, 'Refresh');
+  await captureState(page, 'refresh-failed', "Your code wasn't replaced.");
+
+  await goOffline(page);
+  await advanceClock(page, 56);
+  await captureState(page, 'expired', 'This code has expired');
+});
+
+test('Access Code with long names, until it is revoked', async ({ openApp }) => {
+  const { partner, property, assignment, visit } = await createPartnerWithVisit({
+    prospectName: 'Maria-Alexandra Wojciechowska-Lindqvist',
+    property: {
+      addressLine: 'Pohjoinen Hesperiankatu 37 B 124',
+      lockName: 'Courtyard gate and apartment door, B 124',
+    },
+  });
+  for (const nextCode of ['111111', '222222', '333333', '00481726']) {
+    await lockSimulator.setBehavior(property.lockId, { nextCode });
+    await partner.api.post(`/visits/${visit.id}/access-codes`, {});
+  }
+  const page = await openApp(partner);
+  await openAccessCode(page, visit);
+  await captureState(page, 'refresh-limit', 'No refreshes left.');
+
+  await operations.patch(`/operations/properties/${property.id}`, {
+    lockId: `${property.lockId}_new`,
+  });
+  await captureState(page, 'revoked', 'This code was revoked');
+
+  await confirmLease(assignment);
+  await captureState(page, 'leased', "This property can't be visited");
+});
+
+test('Access Code without an answer', async ({ openApp }) => {
+  const { partner, property, visit } = await createPartnerWithVisit();
+  await lockSimulator.setBehavior(property.lockId, { mode: 'fail' });
+  const page = await openApp(partner, ADJUSTABLE_CLOCK);
+  await openAccessCode(page, visit);
+  await captureState(page, 'lock-unavailable', 'Lock service unavailable');
+
+  await goOffline(page);
+  await captureState(page, 'offline', 'Connect to the internet to continue.');
+
+  await advanceClock(page, 56);
+  await captureState(page, 'closed', 'This visit has ended');
+});
+
+test('Access Code while loading', async ({ openApp }) => {
+  const { partner, visit } = await createPartnerWithVisit();
+  const page = await openApp(partner);
+  await page.route('**/access-codes/current', () => {});
+  await openAccessCode(page, visit);
+
+  await captureState(page, 'loading', 'Getting your code…');
+});
+
+test('Access Code before its window', async ({ openApp }) => {
+  const { partner, property, visit } = await createPartnerWithVisit({ startsInMinutes: 120 });
+  const page = await openApp(partner);
+  await openAccessCode(page, visit);
+  await captureState(page, 'not-open', 'Available from');
+
+  await operations.patch(`/operations/properties/${property.id}`, { lockId: null });
+  await captureState(page, 'no-lock', 'This property has no smart lock');
+
+  await partner.api.patch(`/visits/${visit.id}`, { status: 'cancelled' });
+  await captureState(page, 'cancelled', 'This visit was cancelled');
+});
+
+test('Access Code after a failed write', async ({ openApp }) => {
+  const { partner, visit } = await createPartnerWithVisit({ startsInMinutes: 120 });
+  const page = await openApp(partner);
+  await page.route(`**/visits/${visit.id}?*`, (route) =>
+    route.fulfill({
+      status: 409,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'visit_started' },
+    }),
+  );
+  await openAccessCode(page, visit);
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Delete');
+  await clickSheetButton(page, 'Delete');
+  await openAccessCode(page, visit);
+
+  await captureState(page, 'failed-write', "This visit didn't sync");
+});

@@ -1,0 +1,51 @@
+import times from 'lodash/times';
+
+import { planReminders } from '../reminders/reminderRules';
+
+const NOW = 1000;
+const DUE_REMINDER = { id: 'reminder', dueAt: NOW };
+const APP_PLAN = { reminder: { dueAt: NOW, presenter: 'app', isDelivered: false } };
+const SYSTEM_PLAN = { reminder: { dueAt: NOW, presenter: 'system', isDelivered: false } };
+
+function createPlan(options) {
+  return planReminders({
+    reminders: [DUE_REMINDER],
+    previousPlan: {},
+    isGranted: true,
+    isForeground: true,
+    now: NOW,
+    ...options,
+  });
+}
+
+test('only the 64 soonest reminders go to the system', () => {
+  const reminders = times(70, (index) => ({ id: String(index), dueAt: NOW + 1 + index }));
+
+  expect(createPlan({ reminders }).systemReminders).toEqual(reminders.slice(0, 64));
+});
+
+test('a reminder that the system delivered is not shown in the app', () => {
+  expect(createPlan({ previousPlan: SYSTEM_PLAN }).dueReminders).toEqual([]);
+});
+
+test('a shorter lead time does not repeat a delivered reminder', () => {
+  const reminders = [{ ...DUE_REMINDER, dueAt: NOW + 500 }];
+
+  expect(createPlan({ reminders, previousPlan: SYSTEM_PLAN }).systemReminders).toEqual([]);
+});
+
+test('a reminder shown in the app is not shown again', () => {
+  const { plan } = createPlan({ previousPlan: APP_PLAN });
+
+  expect(createPlan({ previousPlan: plan }).dueReminders).toEqual([]);
+});
+
+test('a reminder for the app waits for the foreground', () => {
+  const { plan } = createPlan({ previousPlan: APP_PLAN, isForeground: false });
+
+  expect(createPlan({ previousPlan: plan }).dueReminders).toEqual([DUE_REMINDER]);
+});
+
+test('a visit booked inside the lead time gets no local reminder', () => {
+  expect(createPlan()).toEqual({ plan: {}, systemReminders: [], dueReminders: [] });
+});
