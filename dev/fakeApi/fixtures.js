@@ -9,6 +9,7 @@ import {
   buildAgent,
   buildAssignment,
   buildNotification,
+  buildPayoutLine,
   buildProperty,
   buildVisit,
   MONTHLY_RATE,
@@ -67,6 +68,14 @@ export function addAssignment(state, { property: propertyFields, ...fields } = {
   return assignment;
 }
 
+/** Adds a payout line to the leased assignment. Returns it. */
+export function addPayoutLine(state, fields) {
+  const assignment = state.assignments.find((candidate) => candidate.state === 'leased');
+  const line = buildPayoutLine({ assignment, ...fields });
+  state.payoutLines.push(line);
+  return line;
+}
+
 /** Adds a visit, by default to the first assignment and `startsInMinutes` from now. Returns it. */
 export function addVisit(state, { startsInMinutes = 240, ...fields } = {}) {
   const { agentId, propertyId } = state.assignments[0];
@@ -95,6 +104,7 @@ export function createState() {
     accessCodes: [],
     accounts: logins.map(buildRegisteredAccount),
     assignments: [],
+    payoutLines: [],
     platformSettings: {
       assignmentLimit: 30,
       cities: ['Helsinki'],
@@ -125,6 +135,8 @@ export function createState() {
     monthlyRent: 500,
     property: { title: 'Compact studio', addressLine: 'Vaasankatu 5 B 30', rooms: 1, rent: 500 },
   });
+  addPayoutLine(state, { kind: 'signing' });
+  addPayoutLine(state, { kind: 'monthly', status: 'approved' });
   addVisit(state, { startsInMinutes: 10, prospectName: 'Elias Virtanen' });
   addVisit(state, { startsInMinutes: 120, prospectName: 'Noora Laine' });
 

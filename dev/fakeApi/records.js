@@ -116,6 +116,34 @@ export function buildNotification(fields) {
   };
 }
 
+export function buildPayoutLine({
+  assignment,
+  kind = 'monthly',
+  dueDate = assignment.leaseStart,
+  ...fields
+}) {
+  const { agentId, currency, leaseStart, leaseEnd, monthlyRent, property } = assignment;
+  const rate = kind === 'signing' ? SIGNING_RATE : MONTHLY_RATE;
+  return {
+    id: randomUUID(),
+    agentId,
+    assignmentId: assignment.id,
+    kind,
+    period: dueDate.slice(0, 'YYYY-MM'.length),
+    dueDate,
+    baseRent: monthlyRent,
+    rate,
+    amount: monthlyRent * rate,
+    currency,
+    status: 'pending',
+    paidAt: null,
+    leaseStart,
+    leaseEnd,
+    property: { id: property.id, title: property.title, addressLine: property.addressLine },
+    ...fields,
+  };
+}
+
 export function buildVisit(fields) {
   return {
     id: randomUUID(),

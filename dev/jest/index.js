@@ -4,6 +4,12 @@ export { sendEvent, waitForSocketCount } from './events';
 export { notificationCenter, tapNotification } from './notifications';
 export { secureStoreItems } from './secureStore';
 export { fillFields, pressButton, readAsyncStorage, submitSignIn } from './steps';
-export { addAssignment, addNotification, addVisit, getAccount } from '../fakeApi/fixtures';
+export {
+  addAssignment,
+  addNotification,
+  addPayoutLine,
+  addVisit,
+  getAccount,
+} from '../fakeApi/fixtures';
 export { buildErrorReply } from '../fakeApi/replies';
 export { TRAINING_MODULES } from '../fakeApi/routes/training';

@@ -41,7 +41,7 @@ const APPLICANT_SCREENS = [
 const PARTNER_SCREENS = [
   // Home
   { routeName: 'Tabs', expectedText: 'Home' },
-  { routeName: 'Home', expectedText: 'Home' },
+  { routeName: 'Home', expectedText: 'Next visit' },
 
   // Access codes and notifications
   {
@@ -75,7 +75,7 @@ const PARTNER_SCREENS = [
   },
 
   // Earnings
-  { routeName: 'Earnings', expectedText: 'Earnings' },
+  { routeName: 'Earnings', expectedText: '50% of €500.00' },
 ];
 
 function getRegisteredRouteNames({ routeNames, routes }) {

@@ -16,6 +16,8 @@ export const partnerKeys = {
   notifications: () => ['partner', 'notifications'],
 
   payouts: () => ['partner', 'payouts'],
+  payoutMonth: (period) => ['partner', 'payouts', 'month', period],
+  payoutSummary: () => ['partner', 'payouts', 'summary'],
 
   properties: () => ['partner', 'properties'],
   property: (propertyId) => ['partner', 'properties', 'detail', propertyId],

@@ -7,7 +7,7 @@ import { endSession, useSessionStore } from '../stores/sessionStore';
 import ApiError from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const MAX_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 200;
 
 export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
 

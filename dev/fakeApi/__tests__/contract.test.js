@@ -126,6 +126,10 @@ const CASES = [
   ['POST /notifications/read', 204],
   ['POST /notifications/:id/read', 204, () => ({ id: addNotification(fakeApi.state).id })],
 
+  ['GET /payout-lines', 200],
+  ['GET /payout-statements/:year', 200, () => ({ id: new Date().getFullYear() })],
+  ['GET /payout-summary', 200],
+
   ['GET /visits', 200],
   ['POST /visits', 201, () => ({ body: buildVisitBody() })],
   ['POST /visits', 200, () => ({ body: buildVisitBody({ id: getLaterVisit().id }) })],

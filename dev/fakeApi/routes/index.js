@@ -3,6 +3,7 @@ import { agentRoutes } from './agents.js';
 import { assignmentRoutes } from './assignments.js';
 import { authRoutes } from './auth.js';
 import { notificationRoutes } from './notifications.js';
+import { payoutRoutes } from './payouts.js';
 import { platformRoutes } from './platform.js';
 import { privacyRoutes } from './privacy.js';
 import { propertyRoutes } from './properties.js';
@@ -20,6 +21,7 @@ export const ROUTES = {
   ...assignmentRoutes,
   ...authRoutes,
   ...notificationRoutes,
+  ...payoutRoutes,
   ...platformRoutes,
   ...privacyRoutes,
   ...propertyRoutes,
