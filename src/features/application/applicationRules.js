@@ -12,7 +12,9 @@ export function getApplicationStage({ status, activationRequestedAt }) {
  * Returns the timeline's steps, each `{ status, state, startedAt, passedAt }`. `state` is 'done',
  * 'current', 'upcoming' or 'stopped'. A rejection or suspension replaces the upcoming steps.
  */
-export function buildTimeline({ status: currentStatus, statusHistory }) {
+export function buildTimeline(agent) {
+  const { statusHistory } = agent;
+  const currentStatus = getApplicationStage(agent) === 'awaitingActivation' ? 'active' : agent.status;
   const getFirstChangeTime = (status) =>
     statusHistory.find((change) => change.status === status)?.changedAt;
 

@@ -23,6 +23,12 @@ test('the timeline separates done, current and upcoming steps', () => {
   ]);
 });
 
+test('an activation request makes the last step current', () => {
+  const agent = { ...buildAgent(['applied', 'evaluating', 'training']), activationRequestedAt: COMPLETED_AT };
+
+  expect(buildTimeline(agent).map(({ state }) => state)).toEqual(['done', 'done', 'done', 'current']);
+});
+
 test('a rejection replaces the upcoming steps', () => {
   expect(getStepStates(['applied', 'rejected'])).toEqual(['applied done', 'rejected stopped']);
 });

@@ -16,10 +16,11 @@ const STAGE_TONES = {
   suspended: 'danger',
 };
 
-function describeStep(t, { status, startedAt, passedAt }, { activationRequestedAt }) {
+function describeStep(t, { status, state, startedAt, passedAt }, { activationRequestedAt }) {
   const describeDate = (key, date) =>
     t(`application.timeline.${key}`, { date: formatDate(date, 'fullDate') });
 
+  if (status === 'active' && state === 'current') return t('application.timeline.active.requested');
   if (!startedAt) return t(`application.timeline.${status}.upcoming`);
   if (status === 'evaluating' && passedAt) return describeDate('evaluating.passed', passedAt);
   if (status === 'training' && activationRequestedAt) {
