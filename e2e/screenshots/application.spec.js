@@ -61,6 +61,13 @@ test('Training and a lesson', async ({ openApp }) => {
   await captureScreen(page, 'lesson-offline');
 });
 
+test('Training with no module complete', async ({ openApp }) => {
+  const page = await openApp(await createTrainee());
+  await expect(page.getByText('Read module 1')).toBeVisible();
+
+  await captureScreen(page, 'application-training-start');
+});
+
 test('Training while loading', async ({ openApp }) => {
   const page = await openTraining(openApp, {
     beforeLoad: (newPage) => newPage.route('**/training-modules?*', noop),

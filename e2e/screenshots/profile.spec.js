@@ -4,11 +4,15 @@ import {
   clickSheetButton,
   createAccount,
   createApplicant,
+  createPartner,
+  createProperty,
   createSession,
+  createVisit,
   expect,
   fillFields,
   goOffline,
   openProfile,
+  reserveProperty,
   signInSeededAccount,
   test,
 } from '../support';
@@ -37,6 +41,23 @@ test('Sign-out', async ({ openApp }) => {
   await expect(page.getByRole('dialog')).toBeVisible();
 
   await captureScreen(page, 'profile-sign-out');
+});
+
+test('Sign-out with an unsent write', async ({ openApp }) => {
+  const partner = await createPartner();
+  const property = await createProperty(partner);
+  await reserveProperty(partner, property);
+  const { prospectName } = await createVisit(partner, property);
+  const page = await openApp(partner);
+  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await clickButton(page, prospectName);
+  await goOffline(page);
+  await clickButton(page, 'Delete');
+  await clickSheetButton(page, 'Delete visit');
+  await openProfile(page, 'Sign out');
+  await expect(page.getByText("1 visit change hasn't been sent")).toBeVisible();
+
+  await captureScreen(page, 'profile-sign-out-unsent');
 });
 
 test('Profile before registration', async ({ openApp }) => {

@@ -58,6 +58,8 @@ async function writeSheet(browser, name, variants) {
     <body style="margin: 16px; display: flex; align-items: start; gap: 16px; background: #888">
       ${variants.map(renderVariant).join('')}
     </body>`);
+  // Chromium cannot capture a new page before its first frame.
+  await sheetPage.evaluate(() => new Promise(requestAnimationFrame));
   await sheetPage.screenshot({ path: path.join(SHEET_DIRECTORY, `${name}.png`) });
   await sheetPage.close();
 }

@@ -14,7 +14,8 @@ export function getApplicationStage({ status, activationRequestedAt }) {
  */
 export function buildTimeline(agent) {
   const { statusHistory } = agent;
-  const currentStatus = getApplicationStage(agent) === 'awaitingActivation' ? 'active' : agent.status;
+  const currentStatus =
+    getApplicationStage(agent) === 'awaitingActivation' ? 'active' : agent.status;
   const getFirstChangeTime = (status) =>
     statusHistory.find((change) => change.status === status)?.changedAt;
 

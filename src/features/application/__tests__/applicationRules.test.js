@@ -24,9 +24,17 @@ test('the timeline separates done, current and upcoming steps', () => {
 });
 
 test('an activation request makes the last step current', () => {
-  const agent = { ...buildAgent(['applied', 'evaluating', 'training']), activationRequestedAt: COMPLETED_AT };
+  const agent = {
+    ...buildAgent(['applied', 'evaluating', 'training']),
+    activationRequestedAt: COMPLETED_AT,
+  };
 
-  expect(buildTimeline(agent).map(({ state }) => state)).toEqual(['done', 'done', 'done', 'current']);
+  expect(buildTimeline(agent).map(({ state }) => state)).toEqual([
+    'done',
+    'done',
+    'done',
+    'current',
+  ]);
 });
 
 test('a rejection replaces the upcoming steps', () => {

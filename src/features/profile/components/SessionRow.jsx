@@ -26,7 +26,7 @@ export default function SessionRow({ session, onSignOut }) {
       leading={<IconTile icon="cellphone" />}
       title={deviceName}
       subtitle={t('profile.security.lastUsedOn', {
-        date: formatDate(session.lastUsedAt, 'fullDate'),
+        date: formatDate(session.lastUsedAt, 'dayMonth'),
       })}
       action={{
         label: t('profile.signOut.action'),
