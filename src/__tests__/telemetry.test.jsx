@@ -52,7 +52,7 @@ describe('usage events', () => {
     await navigateTo('Privacy');
     await leaveAndReopenApp();
 
-    await fireEvent(screen.getByRole('switch', { name: 'Share usage data' }), 'valueChange', true);
+    await fireEvent(screen.getByLabelText('Share usage data'), 'valueChange', true);
     await waitFor(async () =>
       expect(await readAsyncStorage()).toContain('"usageDataEnabled":true'),
     );

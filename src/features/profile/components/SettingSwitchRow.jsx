@@ -14,7 +14,8 @@ export default function SettingSwitchRow({ path, title, ...rowProps }) {
       title={title}
       trailing={
         <Switch
-          aria-label={title}
+          // Unlike View, Switch does not translate aria-label for the native control.
+          accessibilityLabel={title}
           value={isEnabled}
           onValueChange={saveValue}
           hitSlop={10}
