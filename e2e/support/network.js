@@ -13,6 +13,9 @@ export async function configureNetwork(context, onExternalRequest) {
     },
   );
 
+  // Chromium treats a page from route.fulfill as public, so it needs this to reach the test server.
+  await context.grantPermissions(['local-network-access']);
+
   // A phone has the bundle and its assets installed, so they also load without a connection.
   await context.route(`${process.env.E2E_PREVIEW_URL}/**`, async (route) => {
     if (!offlineContexts.has(context)) return route.fallback();
