@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.clock import get_current_time
 from doorfolio.database import open_db_session
-from doorfolio.events.publisher import EventType, publish_agent_event
+from doorfolio.events.publisher import EventType, publish_agent_events
 from doorfolio.models.agent import MAX_REMINDER_LEAD_MINUTES, Agent, AgentStatus
 from doorfolio.models.notification import IS_VISIT_REMINDER, Notification, NotificationKind
 from doorfolio.models.property import Property
@@ -83,5 +83,4 @@ async def create_due_reminders(db_session: AsyncSession, now: datetime) -> None:
         .on_conflict_do_nothing()
         .returning(Notification.agent_id, Notification.id)
     )
-    for agent_id, notification_id in created_reminders:
-        await publish_agent_event(db_session, agent_id, EventType.NOTIFICATION_CREATED, notification_id)
+    await publish_agent_events(db_session, EventType.NOTIFICATION_CREATED, created_reminders.all())

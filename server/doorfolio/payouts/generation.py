@@ -11,7 +11,7 @@ from sqlalchemy.orm import joinedload
 
 from doorfolio.clock import get_current_date
 from doorfolio.database import open_db_session
-from doorfolio.events.publisher import EventType, publish_agent_event
+from doorfolio.events.publisher import EventType, publish_agent_events
 from doorfolio.models.assignment import Lease
 from doorfolio.models.payout import PayoutKind, PayoutLine, PayoutStatus
 from doorfolio.payouts.schedule import calculate_amount, format_period, list_due_dates
@@ -111,5 +111,4 @@ async def publish_lines_changed(
     db_session: AsyncSession, agent_and_line_ids: Iterable[tuple[UUID, UUID]]
 ) -> None:
     # The app refetches all earnings on this event, so one event per agent is sufficient.
-    for agent_id, line_id in dict(agent_and_line_ids).items():
-        await publish_agent_event(db_session, agent_id, EventType.PAYOUT_CHANGED, line_id)
+    await publish_agent_events(db_session, EventType.PAYOUT_CHANGED, dict(agent_and_line_ids).items())

@@ -10,7 +10,7 @@ from websockets.exceptions import ConnectionClosed
 
 from doorfolio.auth.sessions import delete_expired_sessions
 from doorfolio.database import get_engine, open_db_session
-from doorfolio.events.publisher import Event, EventType, publish_agent_event, publish_event
+from doorfolio.events.publisher import Event, EventType, publish_agent_event, publish_events
 from doorfolio.models.account import AccountSession
 from doorfolio.models.agent import Agent
 from doorfolio.models.notification import Notification
@@ -73,7 +73,7 @@ async def commit_event(event_type, **recipient):
     """Publish an event and return the message that its recipients are expected to get."""
     event = Event(type=event_type, id=uuid4(), **recipient)
     async with open_db_session() as db_session:
-        await publish_event(db_session, event)
+        await publish_events(db_session, [event])
     return {"type": event_type, "id": str(event.id)}
 
 
