@@ -1,4 +1,4 @@
-"""Decodes an uploaded photo and encodes its stored sizes. CPU-bound: call it from a thread."""
+"""Decodes an uploaded photo and encodes its stored sizes. CPU-bound: call it off the event loop."""
 
 from enum import StrEnum
 from io import BytesIO
@@ -63,8 +63,10 @@ def check_dimensions(image: Image.Image) -> None:
 
 
 def normalize_image(image: Image.Image) -> Image.Image:
+    # Lets the JPEG decoder skip pixels. thumbnail does that only when both sides exceed 8,192 pixels.
+    image.draft(None, BOUNDING_BOXES[ImageSize.FULL])
     image = convert_to_8_bit_channels(image)
-    # Downscaling first lets the JPEG decoder skip pixels, and keeps the later copies small.
+    # Downscaling first keeps the later copies small.
     image.thumbnail(BOUNDING_BOXES[ImageSize.FULL], Image.Resampling.LANCZOS)
     ImageOps.exif_transpose(image, in_place=True)
 

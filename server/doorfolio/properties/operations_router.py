@@ -58,7 +58,7 @@ async def upload_property_photo(
         raise PayloadTooLargeError(f"file has {file.size} bytes; the limit is {MAX_IMAGE_BYTES}")
     # Ending the authentication's transaction returns its connection to the pool while the image is encoded.
     await db_session.commit()
-    contents = await photos.encode_photo(file.file)
+    contents = await photos.encode_photo(await file.read())
     return PropertyResponse.model_validate(await photos.add_photo(db_session, property_id, contents))
 
 

@@ -1,7 +1,7 @@
-from typing import BinaryIO
+from io import BytesIO
 from uuid import UUID, uuid4
 
-from anyio import CapacityLimiter, to_thread
+from anyio import CapacityLimiter, to_process
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.errors import NotFoundError, ValidationFailedError
@@ -16,9 +16,10 @@ from doorfolio.properties.service import record_property_change
 ENCODING_LIMITER = CapacityLimiter(1)
 
 
-async def encode_photo(source_file: BinaryIO) -> dict[ImageSize, bytes]:
+async def encode_photo(content: bytes) -> dict[ImageSize, bytes]:
+    """Encode in a child process, so that a decoder that exhausts memory ends no other request or socket."""
     try:
-        return await to_thread.run_sync(encode_image_sizes, source_file, limiter=ENCODING_LIMITER)
+        return await to_process.run_sync(encode_image_sizes, BytesIO(content), limiter=ENCODING_LIMITER)
     except InvalidImageError as error:
         raise ValidationFailedError({"file": str(error)}) from error
 
