@@ -40,6 +40,9 @@ class Property(Base):
         CheckConstraint(f"cardinality(photo_ids) <= {PHOTO_LIMIT}", name="photo_limit"),
         Index(None, "city_key", "published_at", "id", postgresql_where=IS_AVAILABLE),
         Index(None, "city_key", "rent", "id", postgresql_where=IS_AVAILABLE),
+        Index(None, "city_key", "district_key", "published_at", "id", postgresql_where=IS_AVAILABLE),
+        Index(None, "city_key", "rooms", "rent", "id", postgresql_where=IS_AVAILABLE),
+        Index(None, "city_key", "currency", postgresql_where=IS_AVAILABLE),
         # Covers the Portfolio's count and filter options, which then read no table rows.
         Index(
             None,

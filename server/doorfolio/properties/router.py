@@ -8,6 +8,7 @@ from doorfolio.database import DbSession
 from doorfolio.error_responses import describe_errors
 from doorfolio.errors import NotFoundError
 from doorfolio.properties import queries
+from doorfolio.properties.filter_options import get_filter_options
 from doorfolio.properties.schemas import (
     PortfolioFilters,
     PortfolioQuery,
@@ -37,7 +38,7 @@ async def count_properties(
 
 @router.get("/filter-options")
 async def get_property_filter_options(db_session: DbSession, agent: ActiveAgent) -> PropertyFilterOptions:
-    return await queries.get_filter_options(db_session, agent)
+    return await get_filter_options(db_session, agent)
 
 
 @router.get("/{property_id}", responses=describe_errors(NotFoundError))

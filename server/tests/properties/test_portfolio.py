@@ -96,6 +96,15 @@ async def test_filter_options_describe_the_portfolio(agent_client):
     }
 
 
+async def test_filter_options_have_no_currency_when_properties_differ_in_it(agent_client):
+    await create_property(currency="EUR")
+    await create_property(currency="SEK")
+
+    response = await agent_client.get("/properties/filter-options")
+
+    assert response.json()["currency"] is None
+
+
 async def test_filter_options_of_an_empty_portfolio_are_empty(agent_client):
     response = await agent_client.get("/properties/filter-options")
 

@@ -1,0 +1,15 @@
+from typing import Any
+
+from sqlalchemy import CTE, Select, select, true
+
+
+def select_first_row_per_key(statement: Select[*tuple[Any, ...]]) -> CTE:
+    """Return one row of `statement` for each value of its first column, which must be indexed.
+
+    This is a loose index scan: the recursion reads one row per value, where DISTINCT would read every row.
+    """
+    key_column = statement.selected_columns[0]
+    first_row = statement.order_by(key_column).limit(1)
+    rows = first_row.cte(recursive=True)
+    next_row = first_row.where(key_column > rows.c[0]).lateral()
+    return rows.union_all(select(next_row).select_from(rows).join(next_row, true()))
