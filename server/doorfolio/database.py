@@ -4,7 +4,7 @@ from functools import cache
 from typing import Annotated
 
 import asyncpg
-from fastapi import Depends
+from fastapi import Depends, Request
 from sqlalchemy import exc
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 
@@ -36,11 +36,17 @@ def get_engine() -> AsyncEngine:
     )
 
 
+@cache
+def get_autocommit_engine() -> AsyncEngine:
+    """Return an engine that shares the pool of `get_engine` and sends no BEGIN or COMMIT."""
+    return get_engine().execution_options(isolation_level="AUTOCOMMIT")
+
+
 @asynccontextmanager
-async def open_db_session() -> AsyncIterator[AsyncSession]:
+async def open_db_session(engine: AsyncEngine | None = None) -> AsyncIterator[AsyncSession]:
     """Yield a session that commits when the block ends and rolls back when it raises."""
     try:
-        async with AsyncSession(get_engine(), expire_on_commit=False) as db_session:
+        async with AsyncSession(engine or get_engine(), expire_on_commit=False) as db_session:
             yield db_session
             await db_session.commit()
     except exc.TimeoutError as error:
@@ -53,8 +59,11 @@ async def open_db_session() -> AsyncIterator[AsyncSession]:
         raise
 
 
-async def provide_db_session() -> AsyncIterator[AsyncSession]:
-    async with open_db_session() as db_session:
+async def provide_db_session(request: Request) -> AsyncIterator[AsyncSession]:
+    # A GET locks no rows, and READ COMMITTED gives each statement its own snapshot in any case, so a
+    # transaction would only add two round trips.
+    engine = get_autocommit_engine() if request.method == "GET" else get_engine()
+    async with open_db_session(engine) as db_session:
         yield db_session
 
 

@@ -1,6 +1,8 @@
 import httpx
 import pytest
+from sqlalchemy import func, select
 
+from doorfolio.database import get_engine, open_db_session
 from tests.support.databases import create_temporary_database, drop_connections, run_alembic
 from tests.support.live_server import find_free_port
 
@@ -19,6 +21,16 @@ async def test_service_recovers_after_all_connections_are_dropped(client, databa
 
     assert first_response.json()["code"] == "database_unavailable"
     assert second_response.status_code == 200
+
+
+async def test_connection_runs_transactions_again_after_a_get_request(client):
+    await get_engine().dispose()
+    await client.get("/health")
+
+    async with open_db_session() as db_session:
+        transaction_ids = {await db_session.scalar(select(func.txid_current())) for _ in range(2)}
+
+    assert len(transaction_ids) == 1
 
 
 async def test_health_returns_503_while_the_database_is_unreachable(start_server):
