@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from importlib.metadata import version
@@ -18,6 +19,8 @@ from doorfolio.scheduler import run_scheduler
 
 # An upload route raises this limit with its own `max_body_size` argument.
 MAX_JSON_BODY_BYTES = 256 * 1024
+# Concurrent requests keep more objects alive than the default threshold, which makes collections constant.
+GARBAGE_COLLECTION_THRESHOLD = 10_000
 
 
 @asynccontextmanager
@@ -56,6 +59,7 @@ def build_api() -> FastAPI:
 def create_app() -> FastAPI:
     settings = get_settings()
     configure_logging(settings.log_level)
+    gc.set_threshold(GARBAGE_COLLECTION_THRESHOLD)
 
     app = build_api()
     app.add_middleware(

@@ -10,7 +10,7 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Row, Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -19,6 +19,8 @@ from doorfolio.fields import Amount, CalendarDate, Omittable, Timestamp, constra
 from doorfolio.schemas import CamelCaseModel, ResponseModel
 
 ItemT = TypeVar("ItemT")
+AnySelect = Select[*tuple[Any, ...]]
+SelectT = TypeVar("SelectT", bound=AnySelect)
 SortColumns = Sequence[InstrumentedAttribute[Any]]
 
 # A cursor is client input, so its values get the same bounds as request fields.
@@ -45,6 +47,9 @@ class Page(Generic[ItemT]):
     next_cursor: str | None
 
 
+RowPage = Page[Row[*tuple[Any, ...]]]
+
+
 class PageResponse(ResponseModel, Generic[ItemT]):
     items: list[ItemT]
     next_cursor: str | None
@@ -65,6 +70,25 @@ def decode_cursor(cursor: str, columns: SortColumns) -> tuple[Any, ...]:
         raise ValidationFailedError({"cursor": "is not a nextCursor of this list"}) from error
 
 
+def restrict_to_page(
+    statement: SelectT, query: PageQuery, order_by: SortColumns, descending: bool
+) -> SelectT:
+    """Select one row more than the page holds, which shows whether a next page exists."""
+    if query.cursor is not None:
+        sort_key = tuple_(*order_by)
+        cursor_key = decode_cursor(query.cursor, order_by)
+        statement = statement.where(sort_key < cursor_key if descending else sort_key > cursor_key)
+
+    ordering = [column.desc() if descending else column.asc() for column in order_by]
+    return statement.order_by(*ordering).limit(query.limit + 1)
+
+
+def build_page(rows: Sequence[ItemT], query: PageQuery, order_by: SortColumns) -> Page[ItemT]:
+    items = rows[: query.limit]
+    has_next_page = len(rows) > query.limit
+    return Page(items, encode_cursor(items[-1], order_by) if has_next_page else None)
+
+
 async def fetch_page(
     db_session: AsyncSession,
     statement: Select[ItemT],
@@ -74,14 +98,19 @@ async def fetch_page(
     descending: bool,
 ) -> Page[ItemT]:
     """Run `statement` for one page. `order_by` must end in a unique column and match an index."""
-    if query.cursor is not None:
-        sort_key = tuple_(*order_by)
-        cursor_key = decode_cursor(query.cursor, order_by)
-        statement = statement.where(sort_key < cursor_key if descending else sort_key > cursor_key)
+    result = await db_session.scalars(restrict_to_page(statement, query, order_by, descending))
+    return build_page(result.all(), query, order_by)
 
-    ordering = [column.desc() if descending else column.asc() for column in order_by]
-    rows = (await db_session.scalars(statement.order_by(*ordering).limit(query.limit + 1))).all()
 
-    items = rows[: query.limit]
-    has_next_page = len(rows) > query.limit
-    return Page(items, encode_cursor(items[-1], order_by) if has_next_page else None)
+async def fetch_row_page(
+    db_session: AsyncSession,
+    statement: AnySelect,
+    query: PageQuery,
+    *,
+    order_by: SortColumns,
+    descending: bool,
+) -> RowPage:
+    """Like `fetch_page`, but return read-only rows, which cost less to load than model instances."""
+    connection = await db_session.connection()
+    result = await connection.execute(restrict_to_page(statement, query, order_by, descending))
+    return build_page(result.all(), query, order_by)

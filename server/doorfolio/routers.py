@@ -29,6 +29,7 @@ from doorfolio.visits.router import router as visits_router
 ROUTERS = [
     # Routes are matched in order, so the most requested come first.
     visits_router,
+    properties_router,
     access_codes_operations_router,
     access_codes_router,
     agents_operations_router,
@@ -44,7 +45,6 @@ ROUTERS = [
     payouts_operations_router,
     payouts_router,
     properties_operations_router,
-    properties_router,
     platform_settings_router,
     privacy_page_router,
     privacy_router,

@@ -1,6 +1,6 @@
 """Base classes of all request and response schemas: snake_case in Python, camelCase in JSON."""
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import AliasGenerator, BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
 
 
@@ -17,4 +17,5 @@ class RequestModel(CamelCaseModel):
 class ResponseModel(CamelCaseModel):
     """A response body, built from a row with `model_validate`."""
 
-    model_config = ConfigDict(from_attributes=True)
+    # Rows have no camelCase attributes, so a validation alias would cost one failed lookup per field.
+    model_config = ConfigDict(from_attributes=True, alias_generator=AliasGenerator(serialization_alias=to_camel))

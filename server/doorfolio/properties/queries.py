@@ -8,13 +8,12 @@ from doorfolio.errors import NotFoundError
 from doorfolio.models.agent import Agent
 from doorfolio.models.assignment import IS_VISITABLE, Assignment
 from doorfolio.models.property import IS_AVAILABLE, Property
-from doorfolio.pagination import Page, PageQuery, fetch_page
+from doorfolio.pagination import Page, PageQuery, RowPage, fetch_page, fetch_row_page
 from doorfolio.properties.schemas import (
     OperationsPropertyQuery,
     PortfolioFilters,
     PortfolioQuery,
     PortfolioSort,
-    PropertyFilterOptions,
 )
 from doorfolio.text import build_city_key
 
@@ -34,11 +33,11 @@ def build_portfolio_conditions(agent: Agent, filters: PortfolioFilters) -> Condi
     return conditions
 
 
-async def list_portfolio(db_session: AsyncSession, agent: Agent, query: PortfolioQuery) -> Page[Property]:
+async def list_portfolio(db_session: AsyncSession, agent: Agent, query: PortfolioQuery) -> RowPage:
     sort_column = Property.published_at if query.sort_by is PortfolioSort.NEWEST else Property.rent
-    return await fetch_page(
+    return await fetch_row_page(
         db_session,
-        select(Property).where(*build_portfolio_conditions(agent, query)),
+        select(Property.__table__).where(*build_portfolio_conditions(agent, query)),
         query,
         order_by=[sort_column, Property.id],
         descending=query.sort_by is not PortfolioSort.RENT_ASC,
@@ -48,34 +47,6 @@ async def list_portfolio(db_session: AsyncSession, agent: Agent, query: Portfoli
 async def count_portfolio(db_session: AsyncSession, agent: Agent, filters: PortfolioFilters) -> int:
     statement = select(func.count()).select_from(Property).where(*build_portfolio_conditions(agent, filters))
     return (await db_session.execute(statement)).scalar_one()
-
-
-async def get_filter_options(db_session: AsyncSession, agent: Agent) -> PropertyFilterOptions:
-    statement = (
-        select(
-            Property.district_key,
-            Property.district,
-            Property.rooms,
-            Property.currency,
-            func.min(Property.rent).label("rent_min"),
-            func.max(Property.rent).label("rent_max"),
-        )
-        .where(*build_portfolio_conditions(agent, PortfolioFilters()))
-        .group_by(Property.district_key, Property.district, Property.rooms, Property.currency)
-    )
-    groups = sorted((await db_session.execute(statement)).all())
-
-    districts_by_key: dict[str, str] = {}
-    for group in groups:
-        districts_by_key.setdefault(group.district_key, group.district)
-    currencies = {group.currency for group in groups}
-    return PropertyFilterOptions(
-        districts=list(districts_by_key.values()),
-        rooms=sorted({group.rooms for group in groups}),
-        rent_min=min((group.rent_min for group in groups), default=None),
-        rent_max=max((group.rent_max for group in groups), default=None),
-        currency=currencies.pop() if len(currencies) == 1 else None,
-    )
 
 
 async def get_readable_property(db_session: AsyncSession, agent: Agent, property_id: UUID) -> Property:

@@ -2,13 +2,13 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.errors import NotFoundError
 from doorfolio.models.assignment import VISITABLE_STATES, Assignment
 from doorfolio.models.visit import Visit
-from doorfolio.pagination import Page, fetch_page
+from doorfolio.pagination import AnySelect, RowPage, fetch_row_page
 from doorfolio.visits.errors import PropertyNotVisitableError
 from doorfolio.visits.schemas import OperationsVisitQuery, VisitQuery
 
@@ -41,24 +41,25 @@ async def require_visitable_property(db_session: AsyncSession, agent_id: UUID, p
         )
 
 
-async def list_agent_visits(db_session: AsyncSession, agent_id: UUID, query: VisitQuery) -> Page[Visit]:
-    return await fetch_visit_page(db_session, select(Visit).where(Visit.agent_id == agent_id), query)
+async def list_agent_visits(db_session: AsyncSession, agent_id: UUID, query: VisitQuery) -> RowPage:
+    statement = select(Visit.__table__).where(Visit.agent_id == agent_id)
+    return await fetch_visit_page(db_session, statement, query)
 
 
-async def list_all_visits(db_session: AsyncSession, query: OperationsVisitQuery) -> Page[Visit]:
-    statement = select(Visit)
+async def list_all_visits(db_session: AsyncSession, query: OperationsVisitQuery) -> RowPage:
+    statement = select(Visit.__table__)
     if query.outcome is not None:
         statement = statement.where(Visit.outcome == query.outcome)
     return await fetch_visit_page(db_session, statement, query)
 
 
-async def fetch_visit_page(
-    db_session: AsyncSession, statement: Select[Visit], query: VisitQuery
-) -> Page[Visit]:
+async def fetch_visit_page(db_session: AsyncSession, statement: AnySelect, query: VisitQuery) -> RowPage:
     if query.start_from is not None:
         statement = statement.where(Visit.start >= query.start_from)
     if query.start_before is not None:
         statement = statement.where(Visit.start < query.start_before)
     if query.property_id is not None:
         statement = statement.where(Visit.property_id == query.property_id)
-    return await fetch_page(db_session, statement, query, order_by=[Visit.start, Visit.id], descending=False)
+    return await fetch_row_page(
+        db_session, statement, query, order_by=[Visit.start, Visit.id], descending=False
+    )
