@@ -18,4 +18,6 @@ class ResponseModel(CamelCaseModel):
     """A response body, built from a row with `model_validate`."""
 
     # Rows have no camelCase attributes, so a validation alias would cost one failed lookup per field.
-    model_config = ConfigDict(from_attributes=True, alias_generator=AliasGenerator(serialization_alias=to_camel))
+    model_config = ConfigDict(
+        from_attributes=True, alias_generator=AliasGenerator(serialization_alias=to_camel)
+    )
