@@ -12,7 +12,7 @@ function formatWindowStart(visit, now) {
   const time = formatTime(windowStart);
   return isSameDay(windowStart, now)
     ? time
-    : `${time}, ${formatDate(windowStart, 'weekdayShortDate')}`;
+    : `${time}\n${formatDate(windowStart, 'weekdayShortDate')}`;
 }
 
 /** Explains why the property has no access code now, and offers the next step. */

@@ -46,7 +46,7 @@ export default function Gallery({ images, height }) {
         onScroll={({ nativeEvent }) =>
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
-        ListEmptyComponent={<Photo style={{ width, height }} />}
+        ListEmptyComponent={<Photo className="pt-20" style={{ width, height }} />}
       />
       <View className="absolute bottom-3 right-4" style={{ pointerEvents: 'none' }}>
         {images.length === 0 ? (

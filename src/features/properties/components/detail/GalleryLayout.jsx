@@ -24,7 +24,7 @@ export default function GalleryLayout({ title, images, updatedAt, onRefresh, foo
 
   return (
     <View className="flex-1 bg-background">
-      <GalleryHeader title={title} isOpaque={isGalleryHidden} />
+      <GalleryHeader title={title} isOpaque={isGalleryHidden || images.length === 0} />
       <ScrollView
         onScroll={handleScroll}
         scrollEventThrottle={16}
