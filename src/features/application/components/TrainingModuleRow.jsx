@@ -4,12 +4,14 @@ import { useTranslation } from 'react-i18next';
 import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
 import RowWithAction from '../../../components/RowWithAction';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatDate } from '../../../utils/dateFormat';
 import { useCompleteModule } from '../hooks/useCompleteModule';
 
 export default function TrainingModuleRow({ trainingModule, moduleNumber }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const completeMutation = useCompleteModule(trainingModule);
   const { id: moduleId, title, completedAt } = trainingModule;
   const openLesson = () => navigation.navigate('Lesson', { moduleId });
@@ -17,7 +19,7 @@ export default function TrainingModuleRow({ trainingModule, moduleNumber }) {
   if (completedAt) {
     return (
       <Row
-        leading={<IconTile icon="check" tone="success" />}
+        leading={!isNarrow && <IconTile icon="check" tone="success" />}
         title={title}
         subtitle={t('application.training.completedOn', {
           date: formatDate(completedAt, 'dayMonth'),
@@ -29,7 +31,7 @@ export default function TrainingModuleRow({ trainingModule, moduleNumber }) {
 
   return (
     <RowWithAction
-      leading={<IconTile icon="book-open-page-variant-outline" />}
+      leading={!isNarrow && <IconTile icon="book-open-page-variant-outline" />}
       title={title}
       subtitle={t('application.training.readModule', { moduleNumber })}
       onPress={openLesson}
