@@ -1,10 +1,13 @@
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import welcomePhoto from '../../../../assets/images/welcome.webp';
 import ProgressBar from '../../../components/ProgressBar';
 import RowGroup from '../../../components/RowGroup';
 import Text from '../../../components/Text';
 import { useAgent } from '../../../hooks/useAgent';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { isActiveAssignment } from '../../assignments/assignmentRules';
 import { useAssignments } from '../../assignments/hooks/useAssignments';
 import PayoutRates from '../../earnings/components/PayoutRates';
@@ -17,6 +20,7 @@ import StepRow from './StepRow';
 /** Home for a partner who has not booked a visit yet. */
 export default function FirstSteps({ now }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { data: agent } = useAgent();
   const { data: assignments = [] } = useAssignments();
   const { data: visits = [] } = useVisits();
@@ -27,6 +31,7 @@ export default function FirstSteps({ now }) {
     <>
       <FailedVisits visits={visits} />
       <RowGroup>
+        {!isNarrow && <Image source={welcomePhoto} accessibilityLabel="" className="h-32 w-full" />}
         <View className="gap-1 p-4">
           <View className="flex-row flex-wrap items-center justify-between gap-x-3">
             <Text role="heading" aria-level={2} variant="title">

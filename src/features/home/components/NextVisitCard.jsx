@@ -11,6 +11,7 @@ import IconButton from '../../../components/IconButton';
 import Photo from '../../../components/Photo';
 import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatRelativeDay } from '../../../utils/dateFormat';
 import { callPhone } from '../../../utils/externalApps';
 import { useAssignedProperty } from '../../visits/hooks/useAssignedProperty';
@@ -36,6 +37,7 @@ function CountdownPill({ visit, now }) {
 export default function NextVisitCard({ visit, now }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const property = useAssignedProperty(visit.propertyId);
 
   return (
@@ -72,13 +74,13 @@ export default function NextVisitCard({ visit, now }) {
               <Pill {...getPillProps('pending', visit, now)} className="mt-1.5 self-start" />
             )}
           </View>
-          <Icon name="chevron-right" color="tertiary" />
+          {!isNarrow && <Icon name="chevron-right" color="tertiary" />}
         </View>
       </Pressable>
-      <View className="flex-row gap-3 px-4 pb-4">
+      <View className="flex-row items-center gap-3 px-4 pb-4">
         <Button
           label={t('visits.detail.getAccessCode')}
-          icon="key-variant"
+          icon={isNarrow ? undefined : 'key-variant'}
           className="flex-1"
           onPress={() => navigation.navigate('AccessCode', { visitId: visit.id })}
         />

@@ -57,12 +57,12 @@ export default function StatTile({
 }) {
   return (
     <Card
-      className={`gap-2 p-3.5 ${className}`}
+      className={`${hasIcon ? 'gap-2 p-3.5' : 'gap-0.5 p-3'} ${className}`}
       onPress={query.isLoadingError ? () => query.refetch() : onPress}
     >
       <View className="flex-row items-center gap-2">
         {hasIcon && <IconTile icon={icon} tone={tone} />}
-        <View className="flex-1">
+        <View className="shrink">
           <StatValues query={query} values={values} />
         </View>
       </View>

@@ -10,9 +10,7 @@ import { usePayoutSummary } from '../../earnings/hooks/usePayoutSummary';
 import { formatProjectionLabel } from '../../earnings/payoutText';
 import StatTile from './StatTile';
 
-// The longest amounts that a half-width tile holds, in characters.
-const MAX_LENGTH_WITH_ICON = 9;
-const MAX_LENGTH_WITHOUT_ICON = 10;
+const MAX_HALF_WIDTH_AMOUNT_LENGTH = 10;
 
 export default function Stats({ now }) {
   const { t } = useTranslation();
@@ -26,15 +24,11 @@ export default function Stats({ now }) {
   const projections = (summary?.currencies ?? []).map(({ projected, currency }) =>
     formatAmount(projected, currency),
   );
-  const maxLength = Math.max(0, ...projections.map((text) => text.length));
-  const isStacked = maxLength > MAX_LENGTH_WITHOUT_ICON;
-  const layoutProps = {
-    className: isStacked ? '' : 'flex-1',
-    hasIcon: isStacked || (!isNarrow && maxLength <= MAX_LENGTH_WITH_ICON),
-  };
+  const isStacked = projections.some((text) => text.length > MAX_HALF_WIDTH_AMOUNT_LENGTH);
+  const hasIcon = isStacked || !isNarrow;
 
   return (
-    <View className={`gap-3 ${isStacked ? 'flex-col' : 'flex-row'}`}>
+    <View className={`${hasIcon ? 'gap-3' : 'gap-2'} ${isStacked ? 'flex-col' : 'flex-row'}`}>
       <StatTile
         query={assignmentsQuery}
         icon="office-building-outline"
@@ -42,7 +36,8 @@ export default function Stats({ now }) {
         label={t('home.stats.activeProperties', { count: activeCount })}
         values={[String(activeCount)]}
         onPress={() => navigation.navigate('MyProperties')}
-        {...layoutProps}
+        hasIcon={hasIcon}
+        className={isStacked ? '' : 'flex-1'}
       />
       <StatTile
         query={summaryQuery}
@@ -51,7 +46,8 @@ export default function Stats({ now }) {
         label={summary ? formatProjectionLabel(summary, now) : t('home.stats.projection')}
         values={projections.length > 0 ? projections : [t('home.stats.noProjection')]}
         onPress={() => navigation.navigate('Earnings', { period: undefined })}
-        {...layoutProps}
+        hasIcon={hasIcon}
+        className={isStacked ? '' : 'min-w-[48%] max-w-[58%]'}
       />
     </View>
   );
