@@ -38,3 +38,8 @@ export async function goOnline(page) {
 export function failRequests(page, urlPattern) {
   return page.route(urlPattern, (route) => route.fulfill({ status: 500, json: {} }));
 }
+
+/** Leaves the requests that match `urlPattern` pending. */
+export function pauseRequests(page, urlPattern) {
+  return page.route(urlPattern, () => {});
+}

@@ -1,0 +1,91 @@
+import {
+  captureScreen,
+  createPartner,
+  expect,
+  failRequests,
+  goOffline,
+  pauseRequests,
+  signInSeededAccount,
+  test,
+} from '../support';
+import { createLease, getMonthTotal, getPayoutRow } from '../support/earningsSteps';
+import { openTab } from '../support/propertyScreens';
+import { pressButton } from '../support/visitSteps';
+
+async function openSeededEarnings(openApp, beforeLoad) {
+  const page = await openApp(await signInSeededAccount('partner'), { beforeLoad });
+  await openTab(page, 'Earnings');
+  return page;
+}
+
+test('Earnings and its sheets', async ({ openApp }) => {
+  const page = await openSeededEarnings(openApp);
+  await expect(getMonthTotal(page)).toBeVisible();
+  await captureScreen(page, 'earnings');
+
+  await pressButton(page, 'Previous month');
+  await getPayoutRow(page, 'Monthly commission').first().click();
+  await expect(page.getByRole('button', { name: 'Ask operations' })).toBeVisible();
+  await captureScreen(page, 'earnings-line');
+});
+
+test('Earnings while offline', async ({ openApp }) => {
+  const page = await openSeededEarnings(openApp);
+  await expect(getMonthTotal(page)).toBeVisible();
+  await goOffline(page);
+  await pressButton(page, 'Previous month');
+  await expect(page.getByText('Total unavailable')).toBeVisible();
+
+  await captureScreen(page, 'earnings-offline');
+});
+
+test('Yearly statement', async ({ openApp }) => {
+  const page = await openSeededEarnings(openApp);
+  await pressButton(page, 'Yearly statement');
+  await expect(page.getByRole('dialog')).toBeVisible();
+
+  await captureScreen(page, 'earnings-statement');
+});
+
+test('Earnings with large amounts in two currencies', async ({ openApp }) => {
+  const partner = await createPartner();
+  const addressLine = 'Pohjoinen Hesperiankatu 37 B 112, courtyard building';
+  await createLease(partner, { monthlyRent: 48_000 }, { addressLine });
+  await createLease(partner, { monthlyRent: 999_999_999 }, { currency: 'IDR' });
+  const page = await openApp(partner);
+  await openTab(page, 'Earnings');
+  await expect(getMonthTotal(page, 'IDR')).toBeVisible();
+  await captureScreen(page, 'earnings-currencies');
+
+  await page.getByRole('heading', { name: 'Payouts' }).evaluate((node) => node.scrollIntoView());
+  await captureScreen(page, 'earnings-long-lines');
+
+  await pressButton(page, 'Previous month');
+  await expect(page.getByText('Nothing earned')).toBeVisible();
+  await captureScreen(page, 'earnings-empty-month');
+});
+
+test('Earnings of a new partner', async ({ openApp }) => {
+  const page = await openApp(await createPartner());
+  await openTab(page, 'Earnings');
+  await expect(page.getByText('No earnings yet')).toBeVisible();
+
+  await captureScreen(page, 'earnings-empty');
+});
+
+test('Earnings while loading', async ({ openApp }) => {
+  const page = await openSeededEarnings(openApp, (newPage) =>
+    pauseRequests(newPage, '**/payout-summary'),
+  );
+
+  await captureScreen(page, 'earnings-loading');
+});
+
+test('Earnings after a failed request', async ({ openApp }) => {
+  const page = await openSeededEarnings(openApp, (newPage) =>
+    failRequests(newPage, '**/payout-summary'),
+  );
+  await expect(page.getByRole('button', { name: 'Retry', exact: true })).toBeVisible();
+
+  await captureScreen(page, 'earnings-error');
+});

@@ -1,0 +1,93 @@
+import {
+  captureScreen,
+  createPartner,
+  createVisit,
+  expect,
+  failRequests,
+  goOffline,
+  pauseRequests,
+  signInSeededAccount,
+  test,
+} from '../support';
+import { createLease, getProjectionTile } from '../support/earningsSteps';
+import { getNextVisitCard, openHomeWithFailedWrite } from '../support/homeSteps';
+import { createPartnerWithProperty } from '../support/visitSteps';
+
+test('Home', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'));
+  await expect(getNextVisitCard(page)).toBeVisible();
+  await expect(getProjectionTile(page)).toContainText('€');
+  await captureScreen(page, 'home');
+
+  await goOffline(page);
+  await page
+    .getByRole('heading', { name: 'New for you' })
+    .evaluate((node) => node.scrollIntoView());
+  await captureScreen(page, 'home-offline-scrolled');
+});
+
+test('Home of a new partner', async ({ openApp }) => {
+  const page = await openApp(await createPartner());
+  await expect(page.getByText('How you get paid')).toBeVisible();
+
+  await captureScreen(page, 'home-first-steps');
+});
+
+test('Home after the first reservation', async ({ openApp }) => {
+  const { partner } = await createPartnerWithProperty();
+  const page = await openApp(partner);
+  await expect(page.getByText('1 of 3 done')).toBeVisible();
+
+  await captureScreen(page, 'home-first-steps-started');
+});
+
+test('Home without visits', async ({ openApp }) => {
+  const partner = await createPartner();
+  await createLease(partner, { monthlyRent: 40_000 });
+  const page = await openApp(partner);
+  await expect(page.getByText('No visits scheduled')).toBeVisible();
+
+  await captureScreen(page, 'home-no-visits');
+});
+
+test('Home with long text and two currencies', async ({ openApp }) => {
+  const { partner, property } = await createPartnerWithProperty({
+    addressLine: 'Pohjoinen Hesperiankatu 37 B 112, courtyard building',
+  });
+  await createVisit(partner, property, {
+    prospectName: 'Maximiliana Alexandra von Hohenberg-Lindqvist',
+  });
+  await createLease(partner);
+  await createLease(partner, { monthlyRent: 250_000_000 }, { currency: 'IDR' });
+  const page = await openApp(partner);
+  await expect(getProjectionTile(page)).toContainText('IDR');
+
+  await captureScreen(page, 'home-long-text');
+});
+
+test('Home with a failed write', async ({ openApp }) => {
+  const page = await openHomeWithFailedWrite(openApp, 'Leo Salmi');
+
+  await captureScreen(page, 'home-failed-write');
+});
+
+test('Home while loading', async ({ openApp }) => {
+  const page = await openApp(await createPartner(), {
+    beforeLoad: (newPage) => pauseRequests(newPage, '**/visits?*'),
+  });
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+
+  await captureScreen(page, 'home-loading');
+});
+
+test('Home with failed requests', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'), {
+    async beforeLoad(newPage) {
+      await failRequests(newPage, '**/visits?*');
+      await failRequests(newPage, '**/payout-summary');
+    },
+  });
+  await expect(page.getByText("We couldn't load your visits")).toBeVisible();
+
+  await captureScreen(page, 'home-error');
+});
