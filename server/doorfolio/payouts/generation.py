@@ -1,8 +1,7 @@
 """Creates and removes payout lines. Every writer holds the row lock of the lease that it works on."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import date
-from uuid import UUID
 
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
@@ -11,7 +10,7 @@ from sqlalchemy.orm import joinedload
 
 from doorfolio.clock import get_current_date
 from doorfolio.database import open_db_session
-from doorfolio.events.publisher import EventType, publish_agent_events
+from doorfolio.events.publisher import EventType, publish_agent_event, publish_agent_events
 from doorfolio.models.assignment import Lease
 from doorfolio.models.payout import PayoutKind, PayoutLine, PayoutStatus
 from doorfolio.payouts.schedule import calculate_amount, format_period, list_due_dates
@@ -52,17 +51,18 @@ async def end_lease(db_session: AsyncSession, lease: Lease, end_date: date) -> N
     """Record the actual end_date and make the monthly lines match it. Approved and paid lines stay."""
     # This waits for a running batch of the job, so the delete sees the lines that the batch created.
     await db_session.refresh(lease, ["next_due_date"], with_for_update={"key_share": True})
-    deleted_lines = await db_session.execute(
-        delete(PayoutLine)
-        .where(
+    await db_session.execute(
+        delete(PayoutLine).where(
             PayoutLine.assignment_id == lease.assignment_id,
             PayoutLine.kind == PayoutKind.MONTHLY,
             PayoutLine.status == PayoutStatus.PENDING,
             PayoutLine.due_date >= end_date,
         )
-        .returning(PayoutLine.agent_id, PayoutLine.id)
     )
-    await publish_lines_changed(db_session, deleted_lines.all())
+    # The new end date changes the projection even if it removes no line.
+    await publish_agent_event(
+        db_session, lease.assignment.agent_id, EventType.PAYOUT_CHANGED, lease.assignment_id
+    )
 
     lease.end_date = end_date
     # Restarting from the first month also covers a lease that ran longer than planned.
@@ -104,11 +104,5 @@ def build_line_values(lease: Lease, kind: PayoutKind, due_date: date) -> LineVal
 async def insert_lines(db_session: AsyncSession, line_values: list[LineValues]) -> None:
     statement = insert(PayoutLine).on_conflict_do_nothing().returning(PayoutLine.agent_id, PayoutLine.id)
     inserted_lines = await db_session.execute(statement, line_values)
-    await publish_lines_changed(db_session, inserted_lines.all())
-
-
-async def publish_lines_changed(
-    db_session: AsyncSession, agent_and_line_ids: Iterable[tuple[UUID, UUID]]
-) -> None:
     # The app refetches all earnings on this event, so one event per agent is sufficient.
-    await publish_agent_events(db_session, EventType.PAYOUT_CHANGED, dict(agent_and_line_ids).items())
+    await publish_agent_events(db_session, EventType.PAYOUT_CHANGED, dict(inserted_lines.all()).items())

@@ -3,10 +3,12 @@ from decimal import Decimal
 
 import pytest
 
+from doorfolio.events.publisher import EventType
 from doorfolio.models.payout import PayoutLine
 from doorfolio.payouts.generation import generate_due_payout_lines
 from tests.factories.properties import create_assignment, create_leased_assignment, create_payout_line
 from tests.factories.rows import reload_row, select_rows
+from tests.support.recorders import record_events
 
 pytestmark = pytest.mark.time_machine(datetime(2027, 7, 20, 12, tzinfo=UTC))
 
@@ -182,3 +184,14 @@ async def test_end_before_lease_start_returns_422(operations_client, assignment_
     )
 
     assert response.json()["fieldErrors"].keys() == {"leaseEnd"}
+
+
+async def test_end_that_changes_only_the_projection_publishes_a_payout_event(
+    operations_client, assignment_url
+):
+    await operations_client.patch(assignment_url, json=LEASE_PAYLOAD | {"leaseStart": "2027-03-25"})
+
+    async with record_events() as events:
+        await operations_client.patch(assignment_url, json={"state": "ended"})
+
+    assert EventType.PAYOUT_CHANGED in [event.type for event in events]
