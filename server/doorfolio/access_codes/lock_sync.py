@@ -6,7 +6,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import structlog
-from sqlalchemy import event, select, update
+from sqlalchemy import event, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.access_codes import lock_client
@@ -117,11 +117,13 @@ async def record_sent_window(sent_code: AccessCode, *, is_confirmed: bool) -> No
 async def claim_due_code_ids() -> Sequence[UUID]:
     """Postpone the next attempt for a batch of due codes, so that other workers skip them."""
     now = get_current_time()
+    # A lock that has not confirmed a shortened window still has the longer one.
+    latest_valid_to = func.greatest(AccessCode.valid_to, AccessCode.confirmed_valid_to)
     due_codes = (
         select(AccessCode.id)
         .where(AccessCode.lock_sync_due_at <= now)
         # Codes that can still open a door come before expired ones.
-        .order_by(AccessCode.valid_to <= now, AccessCode.lock_sync_due_at)
+        .order_by(latest_valid_to <= now, AccessCode.lock_sync_due_at)
         .limit(RETRY_BATCH_SIZE)
         .with_for_update(key_share=True, skip_locked=True)
     )

@@ -2,6 +2,7 @@ import asyncio
 from datetime import timedelta
 
 import httpx
+import pytest
 
 from doorfolio.access_codes import lock_sync
 from doorfolio.access_codes.lock_sync import RETRY_DELAY, claim_due_code_ids, retry_lock_syncs
@@ -90,12 +91,13 @@ async def test_concurrent_workers_claim_a_change_once(visit):
     assert sorted(claims) == [[], [code.id]]
 
 
-async def test_unexpired_code_is_claimed_before_an_expired_one(visit):
+@pytest.mark.parametrize("outdated_column", ["valid_to", "confirmed_valid_to"])
+async def test_code_that_can_still_open_the_lock_is_claimed_before_an_expired_one(visit, outdated_column):
     earlier_time = get_time_from_now(minutes=-1)
     expired_code = await create_unconfirmed_revocation(
-        visit, valid_to=earlier_time, lock_sync_due_at=earlier_time
+        visit, valid_to=earlier_time, confirmed_valid_to=earlier_time, lock_sync_due_at=earlier_time
     )
-    unexpired_code = await create_unconfirmed_revocation(visit)
+    unexpired_code = await create_unconfirmed_revocation(visit, **{outdated_column: earlier_time})
 
     code_ids = await claim_due_code_ids()
 
