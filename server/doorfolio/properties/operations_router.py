@@ -56,7 +56,8 @@ async def upload_property_photo(
     """Append a JPEG, PNG, WebP or HEIC image of at most 20 MB and 64 megapixels to the photos."""
     if file.size is not None and file.size > MAX_IMAGE_BYTES:
         raise PayloadTooLargeError(f"file has {file.size} bytes; the limit is {MAX_IMAGE_BYTES}")
-    # Ending the authentication's transaction returns its connection to the pool while the image is encoded.
+    await photos.lock_property_below_photo_limit(db_session, property_id)
+    # The commit frees the row and the connection while the image is encoded, so add_photo checks again.
     await db_session.commit()
     contents = await photos.encode_photo(await file.read())
     return PropertyResponse.model_validate(await photos.add_photo(db_session, property_id, contents))

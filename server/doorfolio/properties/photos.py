@@ -13,24 +13,28 @@ from doorfolio.properties.locking import select_property_for_update
 from doorfolio.properties.service import record_property_change
 
 # A decoded image takes 4 bytes per pixel, so a worker decodes one at a time.
-ENCODING_LIMITER = CapacityLimiter(1)
+encoding_limiter = CapacityLimiter(1)
 
 
 async def encode_photo(content: bytes) -> dict[ImageSize, bytes]:
     """Encode in a child process, so that a decoder that exhausts memory ends no other request or socket."""
     try:
-        return await to_process.run_sync(encode_image_sizes, BytesIO(content), limiter=ENCODING_LIMITER)
+        return await to_process.run_sync(encode_image_sizes, BytesIO(content), limiter=encoding_limiter)
     except InvalidImageError as error:
         raise ValidationFailedError({"file": str(error)}) from error
+
+
+async def lock_property_below_photo_limit(db_session: AsyncSession, property_id: UUID) -> Property:
+    property_ = await select_property_for_update(db_session, property_id)
+    if len(property_.photo_ids) >= PHOTO_LIMIT:
+        raise PhotoLimitError(f"property_id={property_id} already has the maximum of {PHOTO_LIMIT} photos")
+    return property_
 
 
 async def add_photo(
     db_session: AsyncSession, property_id: UUID, contents: dict[ImageSize, bytes]
 ) -> Property:
-    property_ = await select_property_for_update(db_session, property_id)
-    if len(property_.photo_ids) >= PHOTO_LIMIT:
-        raise PhotoLimitError(f"property_id={property_id} already has the maximum of {PHOTO_LIMIT} photos")
-
+    property_ = await lock_property_below_photo_limit(db_session, property_id)
     photo_id = uuid4()
     property_.photo_ids = [*property_.photo_ids, photo_id]
     await record_property_change(db_session, property_)

@@ -18,6 +18,12 @@ def remove_duplicates(values: list[str]) -> list[str]:
     return list(dict.fromkeys(values))
 
 
+def validate_lock_id(lock_id: str) -> str:
+    if lock_id in {".", ".."}:
+        raise ValueError("must not be a dot segment, which a lock service URL cannot contain")
+    return lock_id
+
+
 AddressLine = Annotated[str, constrain_text(max_length=200)]
 Amenities = Annotated[list[Name], Field(max_length=50), AfterValidator(remove_duplicates)]
 Area = Annotated[float, Field(gt=0, le=100_000)]
@@ -25,7 +31,7 @@ Currency = Annotated[str, StringConstraints(strip_whitespace=True, to_upper=True
 Description = Annotated[str, constrain_text(min_length=0, max_length=5000)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
-LockId = Annotated[str, constrain_text(max_length=120)]
+LockId = Annotated[str, constrain_text(max_length=120), AfterValidator(validate_lock_id)]
 RoomCount = Annotated[int, Field(ge=0, le=100)]
 
 

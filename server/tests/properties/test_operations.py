@@ -190,3 +190,14 @@ async def test_listing_omits_the_private_fields_of_the_property(operations_clien
 
     [listing] = response.json()["items"]
     assert listing.keys().isdisjoint({"lockId", "lockName", "availabilityNotes", "estimatedEarnings"})
+
+
+@pytest.mark.parametrize("lock_id", [".", ".."])
+async def test_lock_id_that_would_change_the_lock_service_path_returns_422(operations_client, lock_id):
+    property_ = await create_property()
+
+    response = await operations_client.patch(
+        f"/operations/properties/{property_.id}", json={"lockId": lock_id}
+    )
+
+    assert list(response.json()["fieldErrors"]) == ["lockId"]

@@ -156,3 +156,11 @@ async def test_photo_cannot_be_deleted_through_another_property(
 
     assert response.status_code == 404
     assert len(list_media_files()) == 3
+
+
+async def test_31st_photo_is_refused_before_it_is_decoded(operations_client):
+    property_ = await create_property(photo_ids=[uuid4() for _ in range(30)])
+
+    response = await upload_photo(operations_client, property_.id, b"not an image")
+
+    assert response.json()["code"] == "photo_limit_reached"
