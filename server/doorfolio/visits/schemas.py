@@ -25,6 +25,7 @@ class VisitCreate(RequestModel):
 
 
 class VisitUpdate(RequestModel):
+    id: Omittable[UUID] = None
     property_id: Omittable[UUID] = None
     start: Omittable[Timestamp] = None
     duration_min: Omittable[Duration] = None

@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from doorfolio.access_codes import revocation
 from doorfolio.agents.locking import select_active_agent_for_update
 from doorfolio.clock import get_current_time
-from doorfolio.errors import NotFoundError
+from doorfolio.errors import NotFoundError, ValidationFailedError
 from doorfolio.events.publisher import EventType, publish_agent_event
 from doorfolio.models.access_code import RevocationReason
 from doorfolio.models.visit import DeletedVisit, Visit, VisitStatus
@@ -62,12 +62,15 @@ async def find_replayed_visit(db_session: AsyncSession, agent_id: UUID, visit_id
 
 
 async def update_visit(db_session: AsyncSession, agent_id: UUID, visit_id: UUID, body: VisitUpdate) -> Visit:
+    if body.id not in (None, visit_id):
+        raise ValidationFailedError({"id": f"must equal visit_id={visit_id}"})
+
     await select_active_agent_for_update(db_session, agent_id)
     visit = await get_visit(db_session, agent_id, visit_id)
     await lock_requested_property(db_session, body.property_id or visit.property_id)
     await lock_visit(db_session, visit)
 
-    requested_values = body.model_dump(exclude_unset=True, exclude={"expected_version", "queued_at"})
+    requested_values = body.model_dump(exclude_unset=True, exclude={"id", "expected_version", "queued_at"})
     changes = {name: value for name, value in requested_values.items() if getattr(visit, name) != value}
     if not changes:
         return visit

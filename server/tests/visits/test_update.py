@@ -1,10 +1,11 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
 
 from tests.factories.properties import create_assignment
 from tests.factories.rows import reload_row
-from tests.factories.visits import create_visit, get_time_from_now
+from tests.factories.visits import build_visit_payload, create_visit, get_time_from_now
 from tests.support.visits import patch_visit
 
 
@@ -169,3 +170,20 @@ async def test_notes_and_outcome_can_change_in_a_final_status(agent_client, assi
     response = await patch_visit(agent_client, visit, **change)
 
     assert response.json().items() >= change.items()
+
+
+async def test_update_accepts_the_body_of_a_create_request(agent_client, assignment):
+    visit = await create_visit(assignment)
+    payload = build_visit_payload(assignment, id=visit.id, notes="Has a dog")
+
+    response = await patch_visit(agent_client, visit, **payload)
+
+    assert response.json()["notes"] == "Has a dog"
+
+
+async def test_update_cannot_change_the_id(agent_client, assignment):
+    visit = await create_visit(assignment)
+
+    response = await patch_visit(agent_client, visit, id=uuid4())
+
+    assert list(response.json()["fieldErrors"]) == ["id"]
