@@ -63,7 +63,7 @@ async def authenticate_account(db_session: AsyncSession, email: str, password: s
 
 async def confirm_password(db_session: AsyncSession, account_id: UUID, password: str) -> Account:
     """Like authenticate_account, for a signed-in caller: a wrong password is 403, which keeps the session."""
-    account = await db_session.get_one(Account, account_id)
+    account = await select_account_for_update(db_session, account_id)
     try:
         return await authenticate_account(db_session, account.email, password)
     except InvalidCredentialsError as error:

@@ -1,7 +1,11 @@
 import asyncio
+from uuid import uuid4
 
 import pytest
 
+from doorfolio.auth.accounts import confirm_password
+from doorfolio.database import open_db_session
+from doorfolio.errors import UnauthenticatedError
 from tests.factories.accounts import PASSWORD, build_auth_headers, create_account
 
 CREDENTIALS = {"email": "aino@example.com", "password": PASSWORD}
@@ -60,3 +64,9 @@ async def test_sign_in_responds_identically_to_a_wrong_password_and_an_unknown_e
     assert wrong_password_response.status_code == unknown_email_response.status_code == 401
     assert wrong_password_response.json() == unknown_email_response.json()
     assert wrong_password_response.json()["code"] == "invalid_credentials"
+
+
+async def test_password_confirmation_is_401_for_an_account_deleted_after_authentication():
+    async with open_db_session() as db_session:
+        with pytest.raises(UnauthenticatedError):
+            await confirm_password(db_session, uuid4(), PASSWORD)
