@@ -45,7 +45,12 @@ export function defineBackendServices({ env, ports, apiArgs }) {
     {
       ...common,
       name: 'api',
-      args: [...getUvicornArgs('doorfolio.main:create_app', ports.api), ...apiArgs],
+      args: [
+        ...getUvicornArgs('doorfolio.main:create_app', ports.api),
+        '--ws-per-message-deflate=false',
+        '--ws-max-size=4096',
+        ...apiArgs,
+      ],
       readinessUrl: `${getLoopbackUrl(ports.api)}/health`,
     },
     {

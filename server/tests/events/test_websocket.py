@@ -230,3 +230,11 @@ async def test_due_reminder_is_sent_as_an_event(subscribe_agent, agent, assignme
     message = await receive_message(socket)
     [reminder] = await select_rows(Notification)
     assert message == {"type": "notification_created", "id": str(reminder.id)}
+
+
+async def test_oversized_message_closes_with_1009(open_socket):
+    socket = await open_socket()
+
+    await socket.send("x" * 4097)
+
+    assert await receive_close_code(socket) == 1009

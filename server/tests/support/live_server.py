@@ -5,7 +5,11 @@ import sys
 from dataclasses import dataclass
 from pathlib import Path
 
+import httpx
+
 from tests.support.waiting import wait_until
+
+STARTUP_TIMEOUT_SECONDS = 180
 
 
 def find_free_port():
@@ -26,13 +30,17 @@ class LiveServer:
     def url(self):
         return f"http://127.0.0.1:{self.port}"
 
+    def build_client(self, headers=None):
+        return httpx.AsyncClient(base_url=self.url, headers=headers, timeout=60)
+
     async def start(self, worker_count, environment):
         with self.log_path.open("w") as log_file:
             self.process = await asyncio.create_subprocess_exec(
                 *(sys.executable, "-m", "uvicorn", "--factory", "doorfolio.main:create_app"),
                 *("--port", str(self.port), "--workers", str(worker_count)),
+                *("--ws-per-message-deflate", "false", "--ws-max-size", "4096"),
                 # On a loaded machine a worker can need longer than the default 5 s to import the application.
-                *("--timeout-worker-healthcheck", "60"),
+                *("--timeout-worker-healthcheck", str(STARTUP_TIMEOUT_SECONDS)),
                 env=os.environ | environment,
                 stdout=log_file,
                 stderr=log_file,
@@ -43,7 +51,7 @@ class LiveServer:
             assert self.process.returncode is None, log
             return "Uvicorn running" in log and log.count("Application startup complete") >= worker_count
 
-        await wait_until(are_workers_ready)
+        await wait_until(are_workers_ready, STARTUP_TIMEOUT_SECONDS)
 
     async def stop(self):
         if self.process.returncode is None:
