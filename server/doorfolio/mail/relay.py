@@ -4,14 +4,21 @@ import smtplib
 import ssl
 from email.message import EmailMessage
 
+from email_validator import validate_email
+
 from doorfolio.config import get_settings
 from doorfolio.models.mail import QueuedMail
+
+
+def encode_recipient(recipient: str) -> str:
+    """Convert a non-ASCII domain to Punycode, which a relay accepts without the SMTPUTF8 extension."""
+    return validate_email(recipient, test_environment=True).ascii_email or recipient
 
 
 def build_message(mail: QueuedMail, sender: str) -> EmailMessage:
     message = EmailMessage()
     message["From"] = sender
-    message["To"] = mail.recipient
+    message["To"] = encode_recipient(mail.recipient)
     message["Subject"] = mail.subject
     message["Date"] = mail.created_at
     # The same on every attempt, so that a mailbox can discard a duplicate.

@@ -9,7 +9,7 @@ from dev.mail_sink import MailRecorder, ReceivedMail
 from doorfolio.database import get_engine, open_db_session
 from doorfolio.mail.service import claim_due_mail, delete_expired_mail, queue_mail, send_queued_mail
 from doorfolio.models.mail import QueuedMail
-from tests.factories.accounts import build_auth_headers, create_account, create_token
+from tests.factories.accounts import REGISTRATION, build_auth_headers, create_account, create_token
 from tests.factories.rows import select_rows
 from tests.factories.visits import get_time_from_now
 from tests.support.live_server import find_free_port
@@ -68,6 +68,14 @@ async def test_relay_receives_non_ascii_text_unchanged(relay):
     assert relay.messages == [
         ReceivedMail(to=RECIPIENT, subject="Hyvää päivää", body="Hei Väinö,\n\n.\n€32.13\n")
     ]
+
+
+async def test_non_ascii_domain_is_sent_as_punycode(relay):
+    await commit_mail("aino@välitys.example.com")
+
+    await send_queued_mail()
+
+    assert [mail.to for mail in relay.messages] == ["aino@xn--vlitys-bua.example.com"]
 
 
 async def test_sent_mail_is_deleted(relay):
@@ -152,19 +160,27 @@ async def test_hanging_relay_holds_no_database_connection(unanswered_connections
     assert checked_out_count == 0
 
 
+async def test_mail_is_sent_once_after_a_relay_timeout(
+    unanswered_connections, override_settings, request, time_machine
+):
+    await commit_mail()
+    override_settings(smtp_timeout_seconds=0.2)
+    await send_queued_mail()
+    override_settings(smtp_timeout_seconds=60)
+    relay = request.getfixturevalue("relay")
+    time_machine.move_to(get_time_from_now(minutes=1))
+
+    await send_queued_mail()
+
+    assert [mail.to for mail in relay.messages] == [RECIPIENT]
+
+
 async def test_request_succeeds_while_the_relay_hangs(unanswered_connections, start_server):
     server = await start_server(SMTP_TIMEOUT_SECONDS="600")
     headers = build_auth_headers(await create_token((await create_account()).id))
-    registration = {
-        "fullName": "Aino Virtanen",
-        "phone": "+358401234567",
-        "city": "Helsinki",
-        "experienceYears": 5,
-        "consent": True,
-    }
 
     async with httpx.AsyncClient(base_url=server.url, headers=headers, timeout=60) as client:
-        response = await client.post("/agents", json=registration)
+        response = await client.post("/agents", json=REGISTRATION)
     (await asyncio.wait_for(unanswered_connections.get(), timeout=60)).close()
 
     assert response.status_code == 201
