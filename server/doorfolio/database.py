@@ -16,7 +16,12 @@ async def connect_to_database() -> "asyncpg.Connection[asyncpg.Record]":
     """Open a connection. asyncpg parses DATABASE_URL itself, so libpq options such as sslmode apply."""
     settings = get_database_settings()
     try:
-        return await asyncpg.connect(settings.database_url, timeout=settings.database_timeout_seconds)
+        return await asyncpg.connect(
+            settings.database_url,
+            timeout=settings.database_timeout_seconds,
+            # A host that fails in a transaction keeps its row locks. Waiting for them would fill the pool.
+            server_settings={"lock_timeout": f"{settings.database_timeout_seconds}s"},
+        )
     except (OSError, asyncpg.PostgresError) as error:
         raise DatabaseUnavailableError(f"database connection failed: {type(error).__name__}") from error
 
@@ -56,6 +61,8 @@ async def open_db_session(engine: AsyncEngine | None = None) -> AsyncIterator[As
     except exc.DBAPIError as error:
         if error.connection_invalidated:
             raise DatabaseUnavailableError("database connection was closed") from error
+        if getattr(error.orig, "sqlstate", None) == asyncpg.LockNotAvailableError.sqlstate:
+            raise DatabaseUnavailableError("timed out waiting for a database lock") from error
         raise
 
 
