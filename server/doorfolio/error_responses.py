@@ -20,6 +20,7 @@ from doorfolio.errors import (
     ValidationFailedError,
 )
 from doorfolio.fields import Omittable
+from doorfolio.logs import REQUEST_ID_HEADER
 from doorfolio.schemas import ResponseModel
 
 COMMON_ERRORS: list[type[ApiError]] = [PayloadTooLargeError, ValidationFailedError, DatabaseUnavailableError]
@@ -88,6 +89,14 @@ async def handle_error(request: Request, error: Exception) -> JSONResponse:
     )
 
 
-def register_error_handler(app: FastAPI) -> None:
-    for error_class in (ApiError, RequestValidationError, HTTPException, Exception):
+async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+    # Starlette sends this response from outside every middleware, so none of them adds the header.
+    response = await handle_error(request, error)
+    response.headers[REQUEST_ID_HEADER] = request.scope["request_id"]
+    return response
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    for error_class in (ApiError, RequestValidationError, HTTPException):
         app.add_exception_handler(error_class, handle_error)
+    app.add_exception_handler(Exception, handle_unexpected_error)

@@ -9,9 +9,10 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from doorfolio.access_codes.lock_sync import wait_for_lock_sync_tasks
+from doorfolio.caching import NoStoreMiddleware
 from doorfolio.config import get_settings
 from doorfolio.database import get_engine
-from doorfolio.error_responses import describe_errors, register_error_handler
+from doorfolio.error_responses import describe_errors, register_error_handlers
 from doorfolio.events.listener import run_event_listener
 from doorfolio.logs import REQUEST_ID_HEADER, RequestLogMiddleware, configure_logging
 from doorfolio.routers import ROUTERS
@@ -50,7 +51,7 @@ def build_api() -> FastAPI:
         max_body_size=MAX_JSON_BODY_BYTES,
         lifespan=run_background_services,
     )
-    register_error_handler(app)
+    register_error_handlers(app)
     for router in ROUTERS:
         app.include_router(router)
     return app
@@ -69,5 +70,6 @@ def create_app() -> FastAPI:
         allow_headers=["*"],
         expose_headers=["Content-Disposition", "Date", "Retry-After", REQUEST_ID_HEADER],
     )
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(RequestLogMiddleware)
     return app

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Body, Depends, Response
+from fastapi import APIRouter, Body
 
 from doorfolio.access_codes import service
 from doorfolio.access_codes.errors import (
@@ -20,16 +20,9 @@ from doorfolio.error_responses import describe_errors
 from doorfolio.errors import NotFoundError
 from doorfolio.visits.errors import PropertyNotVisitableError, VisitNotScheduledError
 
-
-async def forbid_caching(response: Response) -> None:
-    # A phone's HTTP cache would write the digits to a file.
-    response.headers["Cache-Control"] = "no-store"
-
-
 router = APIRouter(
     prefix="/visits/{visit_id}/access-codes",
     tags=["access codes"],
-    dependencies=[Depends(forbid_caching)],
     responses=AGENT_ERROR_RESPONSES,
 )
 
