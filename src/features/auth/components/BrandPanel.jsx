@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import brandMark from '../../../../assets/images/mark.svg';
 import welcomePhoto from '../../../../assets/images/welcome.webp';
 import BrandGradient from '../../../components/BrandGradient';
-import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
@@ -26,7 +26,7 @@ export default function BrandPanel() {
       >
         <View className="flex-row items-center gap-3">
           <View className="h-10 w-10 items-center justify-center rounded-[10px] bg-on-primary">
-            <Icon name="door-open" size={26} color="primary" />
+            <Image source={brandMark} accessibilityLabel="" className="h-7 w-7" />
           </View>
           <Text variant="title" color="on-primary">
             {t('common.appName')}
