@@ -92,7 +92,7 @@ test('Access Code before its window', async ({ openApp }) => {
   await captureState(page, 'not-open', 'Available from');
 
   await operations.patch(`/operations/properties/${property.id}`, { lockId: null });
-  await captureState(page, 'no-lock', 'This property has no smart lock');
+  await captureState(page, 'no-lock', 'No smart lock here');
 
   await partner.api.patch(`/visits/${visit.id}`, { status: 'cancelled' });
   await captureState(page, 'cancelled', 'This visit was cancelled');

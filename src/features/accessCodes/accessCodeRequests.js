@@ -35,6 +35,11 @@ async function sendAndReport(visitId, sendRequest) {
   }
 }
 
+function storeResponse(visitId, accessCode) {
+  if (accessCode) storeAccessCode(accessCode);
+  else eraseAccessCode(visitId, 'revoked');
+}
+
 /** Stores the code that `sendRequest` resolves to, or erases the stored one if that is null. */
 async function applyResponse(visitId, sendRequest) {
   // Until the server receives the write, it still returns the code that the write revokes.
@@ -45,8 +50,11 @@ async function applyResponse(visitId, sendRequest) {
   const entry = getEntry(visitId);
 
   if (entry === entryAtRequest) {
-    if (accessCode) storeAccessCode(accessCode);
-    else eraseAccessCode(visitId, 'revoked');
+    storeResponse(visitId, accessCode);
+  } else if (entry?.isUnconfirmed && entry.accessCode === entryAtRequest.accessCode) {
+    // A concurrent read failed. The response is newer than the stored code, but maybe not current.
+    storeResponse(visitId, accessCode);
+    markUnconfirmed(visitId);
   } else if (entry && !isEqual(entry.accessCode, accessCode)) {
     // The entry changed during the request, and only the server knows which of the two is newer.
     await readAccessCode(visitId);

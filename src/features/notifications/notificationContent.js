@@ -32,7 +32,7 @@ export function getNotificationText(notification, now) {
     dayAndTime: start && formatDayAndTime(start, now),
     context: start && new Date(start) < now ? 'past' : undefined,
     amount: currency && formatAmount(amount, currency),
-    month: period && formatDate(period, 'monthYear'),
+    month: period && formatDate(period, 'shortMonthYear'),
   };
   return {
     title: i18n.t(`notifications.kinds.${kind}.title`, values),

@@ -155,3 +155,16 @@ test('a changed code that cannot be read again carries a warning', async () => {
     await screen.findByText(/couldn't check that this is still your latest/),
   ).toBeOnTheScreen();
 });
+
+test('a refreshed code replaces the previous one although a concurrent read fails', async () => {
+  const user = await renderCode();
+  fakeApi.forceReplies(READ_ROUTE, buildErrorReply(502, 'lock_service_unavailable'));
+  const releaseResponse = fakeApi.holdNextResponse(ISSUE_ROUTE);
+  await pressButton(user, 'Refresh');
+  await sendEvent('access_code_changed', getVisit().id);
+  await screen.findByRole('button', { name: 'Check again' });
+
+  releaseResponse();
+
+  expect(await screen.findByText(/2 refreshes left/)).toBeOnTheScreen();
+});

@@ -17,8 +17,13 @@ import { useThemeColors } from '../../../styles/theme';
 import { formatCountdown } from '../accessCodeFormat';
 import { useIsShort } from '../hooks/useIsShort';
 
-const REGULAR_RING = { size: 168, strokeWidth: 10, textVariant: 'display' };
-const SMALL_RING = { size: 124, strokeWidth: 7, textVariant: 'title' };
+const REGULAR_RING = {
+  size: 168,
+  strokeWidth: 10,
+  textVariant: 'display',
+  captionKey: 'untilExpiry',
+};
+const SMALL_RING = { size: 116, strokeWidth: 7, textVariant: 'title', captionKey: 'remaining' };
 const WARNING_MINUTES = 5;
 
 const AnimatedCircle = createAnimatedComponent(Circle);
@@ -26,7 +31,7 @@ const AnimatedCircle = createAnimatedComponent(Circle);
 export default function CountdownRing({ validFrom, validTo, now }) {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const { size, strokeWidth, textVariant } = useIsShort() ? SMALL_RING : REGULAR_RING;
+  const { size, strokeWidth, textVariant, captionKey } = useIsShort() ? SMALL_RING : REGULAR_RING;
 
   const circle = { cx: size / 2, cy: size / 2, r: (size - strokeWidth) / 2, strokeWidth };
   const circumference = 2 * Math.PI * circle.r;
@@ -66,7 +71,7 @@ export default function CountdownRing({ validFrom, validTo, now }) {
           {formatCountdown(validTo, now)}
         </Text>
         <Text variant="caption" color="secondary" allowFontScaling={false}>
-          {t('accessCodes.untilExpiry')}
+          {t(`accessCodes.${captionKey}`)}
         </Text>
       </View>
     </View>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import Button from '../../../components/Button';
 import { formatRelativeDay, formatTime } from '../../../utils/dateFormat';
@@ -50,7 +51,13 @@ export default function UnavailableCode({ state, visit, error, now, onRetry }) {
 
   function renderAction(action, index) {
     const variant = index === 0 ? 'primary' : 'secondary';
-    if (action === 'resolveWrite') return <FailedWritePanel key={action} visit={visit} />;
+    if (action === 'resolveWrite') {
+      return (
+        <View key={action} className="border-t border-border pt-4">
+          <FailedWritePanel visit={visit} />
+        </View>
+      );
+    }
     if (action === 'call') return <CallOperationsButton key={action} variant={variant} />;
     return <Button key={action} variant={variant} {...buttons[action]} />;
   }

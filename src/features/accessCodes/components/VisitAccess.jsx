@@ -23,7 +23,7 @@ export default function VisitAccess({ visit }) {
   const assignment = findLatestAssignment(assignments, visit.propertyId);
   const { state, entry, error, loadCode } = useAccessCode(visit, assignment, now);
 
-  const lockName = entry.accessCode?.lockName ?? assignment?.property.lockName;
+  const lockName = state !== 'noLock' && (entry.accessCode ?? assignment?.property)?.lockName;
   const [title, ...details] = [
     lockName,
     assignment?.property.addressLine,
@@ -52,7 +52,7 @@ export default function VisitAccess({ visit }) {
       </View>
       <CodePanel>{renderState()}</CodePanel>
       {state === 'valid' && (
-        <View className="gap-1">
+        <View>
           <Text variant="detail" color="on-primary-secondary" className="text-center">
             {t('accessCodes.personal')}
           </Text>
