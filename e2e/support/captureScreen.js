@@ -35,8 +35,6 @@ async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ iframes: false })
-    // The initials in this button are a picture, but axe requires its label to contain them.
-    .exclude('button[aria-label="Profile"]')
     .analyze();
   return violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))

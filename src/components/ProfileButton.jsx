@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useAgent } from '../hooks/useAgent';
 import Avatar from './Avatar';
@@ -10,14 +10,16 @@ export default function ProfileButton() {
   const navigation = useNavigation();
   const { data: agent } = useAgent();
 
+  // The button overlays the avatar, so the decorative initials are not part of the button's text.
   return (
-    <Pressable
-      role="button"
-      aria-label={t('common.profile')}
-      onPress={() => navigation.navigate('Profile')}
-      className="h-target w-target items-center justify-center active:opacity-70"
-    >
+    <View className="h-target w-target items-center justify-center">
       <Avatar name={agent?.fullName} size="small" />
-    </Pressable>
+      <Pressable
+        role="button"
+        aria-label={t('common.profile')}
+        onPress={() => navigation.navigate('Profile')}
+        className="absolute h-full w-full rounded-full active:bg-black/20"
+      />
+    </View>
   );
 }
