@@ -12,7 +12,7 @@ import EarningsChart from './EarningsChart';
 
 function SummaryAmount({ label, amount, currency }) {
   return (
-    <View accessible className="min-w-[45%] grow items-center">
+    <View accessible className="min-w-[36%] grow items-center">
       <Text variant="caption" color="secondary">
         {label}
       </Text>
@@ -50,7 +50,7 @@ export default function EarningsHistory({ summary, period, onSelectPeriod }) {
         selectedPeriod={period}
         onSelectPeriod={onSelectPeriod}
       />
-      <View className="flex-row flex-wrap gap-x-4 gap-y-2 border-t border-border px-4 py-2.5">
+      <View className="flex-row flex-wrap gap-x-3 gap-y-2 border-t border-border px-4 py-2.5">
         <SummaryAmount
           label={t('earnings.yearToDate', { year: getPeriodYear(currentPeriod) })}
           amount={yearToDate}

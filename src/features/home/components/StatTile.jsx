@@ -57,7 +57,7 @@ export default function StatTile({
 }) {
   return (
     <Card
-      className={`${hasIcon ? 'gap-2 p-3.5' : 'gap-0.5 p-3'} ${className}`}
+      className={`${hasIcon ? 'gap-2 p-3.5' : 'gap-0.5 px-2.5 py-3'} ${className}`}
       onPress={query.isLoadingError ? () => query.refetch() : onPress}
     >
       <View className="flex-row items-center gap-2">
