@@ -10,6 +10,7 @@ def select_first_row_per_key(statement: Select[*tuple[Any, ...]]) -> CTE:
     """
     key_column = statement.selected_columns[0]
     first_row = statement.order_by(key_column).limit(1)
-    rows = first_row.cte(recursive=True)
+    # Without nesting, the CTE would keep the outer query from answering min() and max() from an index.
+    rows = first_row.cte(recursive=True, nesting=True)
     next_row = first_row.where(key_column > rows.c[0]).lateral()
     return rows.union_all(select(next_row).select_from(rows).join(next_row, true()))
