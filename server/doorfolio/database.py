@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from functools import cache
@@ -10,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 
 from doorfolio.config import get_database_settings
 from doorfolio.errors import DatabaseUnavailableError
+
+checkout_lock = asyncio.Lock()
 
 
 async def connect_to_database() -> "asyncpg.Connection[asyncpg.Record]":
@@ -47,11 +50,24 @@ def get_autocommit_engine() -> AsyncEngine:
     return get_engine().execution_options(isolation_level="AUTOCOMMIT")
 
 
+async def check_out_connection(db_session: AsyncSession) -> None:
+    """Wait for a pooled connection in order of arrival.
+
+    The pool alone lets a new request overtake a waiting one, so under load some would wait until the timeout.
+    """
+    try:
+        async with asyncio.timeout(get_database_settings().database_timeout_seconds), checkout_lock:
+            await db_session.connection()
+    except TimeoutError as error:
+        raise exc.TimeoutError from error
+
+
 @asynccontextmanager
 async def open_db_session(engine: AsyncEngine | None = None) -> AsyncIterator[AsyncSession]:
     """Yield a session that commits when the block ends and rolls back when it raises."""
     try:
         async with AsyncSession(engine or get_engine(), expire_on_commit=False) as db_session:
+            await check_out_connection(db_session)
             yield db_session
             await db_session.commit()
     except exc.TimeoutError as error:

@@ -1,3 +1,5 @@
+import asyncio
+
 import asyncpg
 import pytest
 from sqlalchemy import NullPool, func, select, text
@@ -43,6 +45,22 @@ async def test_connection_runs_transactions_again_after_a_get_request(client):
         transaction_ids = {await db_session.scalar(select(func.txid_current())) for _ in range(2)}
 
     assert len(transaction_ids) == 1
+
+
+async def test_waiting_sessions_get_connections_in_order_of_arrival():
+    arrival_order, checkout_order = [], []
+
+    async def open_sessions(client_index):
+        for _ in range(3):
+            arrival_order.append(client_index)
+            async with open_db_session() as db_session:
+                await db_session.connection()
+                checkout_order.append(client_index)
+                await db_session.execute(select(1))
+
+    await asyncio.gather(*(open_sessions(client_index) for client_index in range(20)))
+
+    assert checkout_order == arrival_order
 
 
 async def test_health_returns_503_while_the_database_is_unreachable(start_server):
