@@ -1,23 +1,31 @@
 const nodeFetch = globalThis.fetch;
 const listeners = new Set();
 let isConnected = true;
+let configuration;
 
 const getState = () => ({ isConnected, isInternetReachable: isConnected });
 
+function notifyListener(listener) {
+  listener(getState());
+  if (isConnected) configuration.reachabilityTest();
+}
+
 /** The part of NetInfo that the app uses. */
 export const netInfo = {
-  configure: jest.fn(),
+  configure(options) {
+    configuration = options;
+  },
   refresh: async () => getState(),
   addEventListener(listener) {
     listeners.add(listener);
-    listener(getState());
+    notifyListener(listener);
     return () => listeners.delete(listener);
   },
 };
 
 export function setConnected(value) {
   isConnected = value;
-  listeners.forEach((listener) => listener(getState()));
+  listeners.forEach(notifyListener);
 }
 
 export function resetNetwork() {

@@ -4,18 +4,25 @@ import { AppState } from 'react-native';
 
 import { getServerUrl } from './apiClient';
 
+// Any HTTP response from the server means reachable.
+async function handleProbeResponse() {
+  onlineManager.setOnline(true);
+  return true;
+}
+
 /** Reports the server's reachability to react-query. Returns the unsubscribe function. */
 export function watchConnectivity() {
-  // NetInfo's default probe goes to a Google host. Any HTTP response from ours means reachable.
+  // NetInfo's default probe goes to a Google host.
   NetInfo.configure({
     reachabilityUrl: getServerUrl('/health'),
     reachabilityMethod: 'GET',
-    reachabilityTest: async () => true,
+    reachabilityTest: handleProbeResponse,
     useNativeReachability: false,
   });
   return NetInfo.addEventListener(({ isInternetReachable }) => {
-    // The value is null while a probe is in flight.
-    if (typeof isInternetReachable === 'boolean') onlineManager.setOnline(isInternetReachable);
+    // On Android this value is also the system's own estimate, despite useNativeReachability, and
+    // NetInfo does not report an unchanged probe result after it. So only a probe goes online.
+    if (isInternetReachable === false) onlineManager.setOnline(false);
   });
 }
 
