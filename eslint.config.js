@@ -116,6 +116,10 @@ module.exports = defineConfig([
           selector: 'Property[key.name=/^(notation|compactDisplay|signDisplay)$/]',
           message: 'Hermes on iOS does not implement this Intl.NumberFormat option.',
         },
+        {
+          selector: 'Property[key.name="timeStyle"]',
+          message: 'Hermes on iOS ignores hourCycle with it. Use hour and minute.',
+        },
       ],
     },
   },

@@ -6,7 +6,6 @@ import i18n from '../config/i18n';
 import { getDeviceLocale, uses24HourClock } from './locale';
 
 const DATE_STYLES = {
-  time: { timeStyle: 'short' },
   weekday: { weekday: 'short' },
   weekdayShortDate: { weekday: 'short', day: 'numeric', month: 'short' },
   weekdayLongDate: { weekday: 'long', day: 'numeric', month: 'long' },
@@ -18,14 +17,14 @@ const DATE_STYLES = {
   shortMonthYear: { month: 'short', year: 'numeric' },
 };
 
+const TIME_24_HOUR = { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' };
+const TIME_12_HOUR = { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' };
+
 const RELATIVE_DAY_KEYS = { '-1': 'common.yesterday', 0: 'common.today', 1: 'common.tomorrow' };
 
 function createFormatter(styleName) {
-  const hourCycle = uses24HourClock() ? 'h23' : 'h12';
-  return new Intl.DateTimeFormat(getDeviceLocale().languageTag, {
-    ...DATE_STYLES[styleName],
-    hourCycle,
-  });
+  const styles = { ...DATE_STYLES, time: uses24HourClock() ? TIME_24_HOUR : TIME_12_HOUR };
+  return new Intl.DateTimeFormat(getDeviceLocale().languageTag, styles[styleName]);
 }
 
 // A formatter is slow to create and keeps its time zone, so the UTC offset is part of the cache key.
