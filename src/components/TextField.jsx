@@ -49,6 +49,8 @@ export default function TextField({
           placeholderTextColor={colors.tertiary}
           cursorColor={colors.link}
           maxFontSizeMultiplier={2}
+          // iOS scrolls the form to a focused multiline input only if the input does not scroll.
+          scrollEnabled={!inputProps.multiline}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           className={`min-w-0 flex-1 self-stretch px-3.5 py-3 font-regular text-input text-foreground ${inputProps.multiline ? 'min-h-24' : ''}`}
           {...inputProps}

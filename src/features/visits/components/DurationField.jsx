@@ -50,6 +50,7 @@ export default function DurationField({ control }) {
           hint={t('visits.form.durationHint')}
           icon="timer-outline"
           inputMode="numeric"
+          returnKeyType="done"
           autoFocus={isInputRequested}
           selectTextOnFocus
         />

@@ -86,6 +86,7 @@ export default function RentFilter({ filters, onChange }) {
               label={t(`properties.filters.${name}`)}
               placeholder={t('properties.filters.any')}
               inputMode="decimal"
+              returnKeyType="done"
               onSubmitEditing={submitForm}
               trailing={
                 <Text variant="detail" color="secondary" className="pr-3">
