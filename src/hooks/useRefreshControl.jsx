@@ -5,7 +5,7 @@ import { useThemeColors } from '../styles/theme';
 import { useIsOnline } from './useIsOnline';
 
 /** Returns the `refreshControl` element of a list, or undefined when `onRefresh` is. */
-export function useRefreshControl(onRefresh) {
+export function useRefreshControl(onRefresh, { topOffset } = {}) {
   const colors = useThemeColors();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -22,6 +22,7 @@ export function useRefreshControl(onRefresh) {
       // Offline, a refetch stays pending until the connection returns.
       refreshing={isRefreshing && isOnline}
       onRefresh={handleRefresh}
+      progressViewOffset={topOffset}
       tintColor={colors.link}
       colors={[colors.link]}
       progressBackgroundColor={colors.surface}

@@ -14,7 +14,7 @@ const HEADER_HEIGHT = 56;
 export default function GalleryLayout({ title, images, updatedAt, onRefresh, footer, children }) {
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, { topOffset: insets.top });
   const [isGalleryHidden, setIsGalleryHidden] = useState(false);
   const galleryHeight = Math.round(windowHeight * GALLERY_WINDOW_FRACTION);
 
