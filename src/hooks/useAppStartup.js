@@ -1,6 +1,7 @@
 import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
@@ -10,7 +11,8 @@ import { watchAppFocus, watchConnectivity } from '../services/deviceState';
 import { watchUncaughtErrors } from '../services/uncaughtErrors';
 import { restoreSession, useSessionStore } from '../stores/sessionStore';
 
-const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold };
+// An icon that mounts before its font has loaded is blank and has no width.
+const FONTS = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, MaterialDesignIcons };
 
 SplashScreen.preventAutoHideAsync();
 
