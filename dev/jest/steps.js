@@ -1,8 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 export async function pressButton(user, name) {
   await user.press(await screen.findByRole('button', { name }));
+}
+
+export function findTab(name) {
+  return screen.findByRole(Platform.OS === 'ios' ? 'button' : 'tab', { name });
 }
 
 /** Fills text inputs from `{ [label]: text }`. */

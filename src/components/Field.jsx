@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import FieldError from './FieldError';
 import Text from './Text';
 
 /** The label and optional `action` above a form control, and its `errorMessage` or `hint` below. */
@@ -13,11 +14,7 @@ export default function Field({ label, action, errorMessage, hint, className = '
         {action}
       </View>
       {children}
-      {Boolean(errorMessage) && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
-          {errorMessage}
-        </Text>
-      )}
+      {Boolean(errorMessage) && <FieldError message={errorMessage} />}
       {!errorMessage && Boolean(hint) && (
         <Text variant="caption" color="secondary">
           {hint}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { TONES } from '../styles/theme';
 import Icon from './Icon';
 import LinkButton from './LinkButton';
+import LiveRegion from './LiveRegion';
 import Text from './Text';
 
 const TONE_ICONS = {
@@ -16,11 +17,12 @@ const TONE_ICONS = {
 /** A tinted message inside the content, with an optional `action` of `{ label, onPress }`. */
 export default function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, message, action }) {
   const { fillClassName, color } = TONES[tone];
+  const isError = tone === 'danger';
 
   return (
-    <View
-      role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
+    <LiveRegion
+      role={isError ? 'alert' : undefined}
+      announcement={isError ? [title, message].filter(Boolean).join('. ') : undefined}
       className={`flex-row gap-2.5 rounded-control p-3 ${fillClassName}`}
     >
       <Icon name={icon} color={color} />
@@ -37,6 +39,6 @@ export default function Notice({ tone = 'info', icon = TONE_ICONS[tone], title, 
         </View>
         {action && <LinkButton label={action.label} color={color} onPress={action.onPress} />}
       </View>
-    </View>
+    </LiveRegion>
   );
 }

@@ -1,10 +1,10 @@
 import { isToday } from 'date-fns/isToday';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useIsOnline } from '../hooks/useIsOnline';
 import { formatDate, formatTime } from '../utils/dateFormat';
 import Icon from './Icon';
+import LiveRegion from './LiveRegion';
 import Text from './Text';
 
 /** `updatedAt` is the `dataUpdatedAt` of the screen's query: 0 until it has data. */
@@ -19,7 +19,7 @@ export default function OfflineBanner({ updatedAt = 0 }) {
     : t('common.lastUpdatedOn', { date: formatDate(updatedAt, 'dayMonth') });
 
   return (
-    <View aria-live="polite" className="flex-row items-center gap-2 bg-warning-fill px-4 py-2">
+    <LiveRegion className="flex-row items-center gap-2 bg-warning-fill px-4 py-2">
       <Icon name="cloud-off-outline" size={18} color="warning" />
       <Text variant="caption" color="warning" className="flex-1">
         <Text variant="label" color="warning">
@@ -27,6 +27,6 @@ export default function OfflineBanner({ updatedAt = 0 }) {
         </Text>
         {updatedAt > 0 && ` ${lastUpdatedText}`}
       </Text>
-    </View>
+    </LiveRegion>
   );
 }

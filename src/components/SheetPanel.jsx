@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  AccessibilityInfo,
   BackHandler,
   Keyboard,
   Pressable,
@@ -48,6 +49,11 @@ export default function SheetPanel({ isVisible, progress, title, footer, onClose
     Keyboard.dismiss();
     return registerOpenSheet();
   }, [isVisible]);
+
+  // The dialog role has no native meaning, so a screen reader would not say that a sheet opened.
+  useEffect(() => {
+    if (isVisible) AccessibilityInfo.announceForAccessibility(title);
+  }, [isVisible, title]);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

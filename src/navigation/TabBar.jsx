@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Platform, Pressable, View } from 'react-native';
 
 import Icon from '../components/Icon';
 import Text from '../components/Text';
@@ -21,15 +21,21 @@ const TABS = {
   Earnings: { labelKey: 'earnings.title', icon: 'wallet-outline', selectedIcon: 'wallet' },
 };
 
+// iOS has no trait for the tab role, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 function TabButton({ tab, isSelected, onPress }) {
   const { t } = useTranslation();
   const color = isSelected ? 'link' : 'tertiary';
 
   return (
     <Pressable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={t(tab.labelKey)}
       aria-selected={isSelected}
+      // The label does not scale, so with large text iOS shows it enlarged on a long press.
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={t(tab.labelKey)}
       onPress={onPress}
       className={`items-center justify-end gap-0.5 pb-1.5 active:opacity-70 ${tab.isRaised ? '-mt-7' : 'grow'}`}
     >

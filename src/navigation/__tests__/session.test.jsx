@@ -7,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import {
   buildErrorReply,
   fakeApi,
+  findTab,
   getAccount,
   goOffline,
   goOnline,
@@ -136,7 +137,7 @@ test.each([
 
   await pressButton(user, 'Retry');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await findTab('Home')).toBeOnTheScreen();
 });
 
 test.each([

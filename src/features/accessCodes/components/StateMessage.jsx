@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import Icon from '../../../components/Icon';
+import LiveRegion from '../../../components/LiveRegion';
 import Text from '../../../components/Text';
 import { TONES } from '../../../styles/theme';
 import { useIsShort } from '../hooks/useIsShort';
@@ -12,7 +13,7 @@ export default function StateMessage({ icon, tone, title, message, children }) {
 
   return (
     <View className={isShort ? 'gap-4' : 'gap-6 pt-4'}>
-      <View aria-live="polite" className="items-center gap-2">
+      <LiveRegion announcement={title} className="items-center gap-2">
         <View
           className={`items-center justify-center rounded-full ${fillClassName} ${isShort ? 'h-14 w-14' : 'mb-2 h-24 w-24'}`}
         >
@@ -29,7 +30,7 @@ export default function StateMessage({ icon, tone, title, message, children }) {
         <Text color="secondary" className="text-center">
           {message}
         </Text>
-      </View>
+      </LiveRegion>
       <View className="gap-3">{children}</View>
     </View>
   );

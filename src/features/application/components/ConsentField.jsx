@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import Card from '../../../components/Card';
+import FieldError from '../../../components/FieldError';
 import Icon from '../../../components/Icon';
 import LinkButton from '../../../components/LinkButton';
 import Text from '../../../components/Text';
@@ -40,11 +41,7 @@ export default function ConsentField({ control, name }) {
           label={t('common.readPrivacyNotice')}
           onPress={() => navigation.navigate('PrivacyNotice')}
         />
-        {error && (
-          <Text role="alert" aria-live="polite" variant="caption" color="danger">
-            {t(error.message)}
-          </Text>
-        )}
+        {error && <FieldError message={t(error.message)} />}
       </View>
     </Card>
   );

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildErrorReply,
   fakeApi,
+  findTab,
   getAccount,
   goOffline,
   renderApp,
@@ -15,7 +16,7 @@ test('a partner who signs in reaches Home', async () => {
 
   await submitSignIn(user, getAccount(fakeApi.state, 'partner'));
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await findTab('Home')).toBeSelected();
 });
 
 test('an applicant who signs in reaches Application Status', async () => {
@@ -52,7 +53,7 @@ test('a sign-in whose response was lost can be submitted again', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Sign in' }));
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await findTab('Home')).toBeSelected();
 });
 
 test('a session that the server has ended returns to Welcome', async () => {

@@ -1,0 +1,12 @@
+import LiveRegion from './LiveRegion';
+import Text from './Text';
+
+export default function FieldError({ message }) {
+  return (
+    <LiveRegion announcement={message}>
+      <Text role="alert" variant="caption" color="danger">
+        {message}
+      </Text>
+    </LiveRegion>
+  );
+}
