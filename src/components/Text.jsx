@@ -18,6 +18,8 @@ const VARIANT_CLASS_NAMES = {
 };
 
 const TABULAR_FIGURES = { fontVariant: ['tabular-nums'] };
+// iOS shrinks the font but not a fixed line height, so a rounding error can reduce it to 4 points.
+const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
 
 /** Text in a `variant` of the type scale and a `color` token. `className` is for layout. */
 export default function Text({
@@ -33,7 +35,12 @@ export default function Text({
   return (
     <NativeText
       className={`${VARIANT_CLASS_NAMES[variant]} ${className}`}
-      style={[{ color: colors[color] }, isTabular && TABULAR_FIGURES, style]}
+      style={[
+        { color: colors[color] },
+        isTabular && TABULAR_FIGURES,
+        textProps.adjustsFontSizeToFit && NATURAL_LINE_HEIGHT,
+        style,
+      ]}
       maxFontSizeMultiplier={2}
       {...textProps}
     />
