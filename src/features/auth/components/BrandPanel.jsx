@@ -34,7 +34,11 @@ export default function BrandPanel() {
         </View>
 
         <View className="min-h-32 grow">
-          <Image source={welcomePhoto} accessibilityLabel="" className="flex-1 rounded-sheet" />
+          <Image
+            source={welcomePhoto}
+            accessibilityLabel=""
+            className="min-h-16 flex-1 rounded-sheet"
+          />
           <View
             className="-mt-10 ml-4 w-[270px] max-w-[92%] rounded-card bg-surface"
             style={SHADOWS.floating}
