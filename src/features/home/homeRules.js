@@ -1,7 +1,9 @@
-import { isSameDay } from 'date-fns/isSameDay';
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
 import partition from 'lodash/partition';
 
 import { isVisitableAssignment } from '../assignments/assignmentRules';
+import { sliceVisits } from '../visits/visitList';
 import { isBooked, isUpcoming } from '../visits/visitRules';
 
 const MORNING_START_HOUR = 5;
@@ -22,8 +24,9 @@ export function findNextVisit(visits, now) {
 /** Splits today's visits. The next visit and failed writes are left out, as they have cards. */
 export function groupTodayVisits(visits, now) {
   const nextVisit = findNextVisit(visits, now);
-  const todayVisits = visits
-    .filter((visit) => isSameDay(visit.start, now) && visit.status !== 'cancelled')
+  const dayStart = startOfDay(now);
+  const todayVisits = sliceVisits(visits, dayStart, addDays(dayStart, 1))
+    .filter((visit) => visit.status !== 'cancelled')
     .filter((visit) => visit !== nextVisit && !visit.failedWrite);
   const [later, earlier] = partition(todayVisits, (visit) => isUpcoming(visit, now));
   return { later, earlier };

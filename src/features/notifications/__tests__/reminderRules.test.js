@@ -1,6 +1,7 @@
+import { addHours } from 'date-fns/addHours';
 import times from 'lodash/times';
 
-import { planReminders } from '../reminders/reminderRules';
+import { buildReminders, planReminders } from '../reminders/reminderRules';
 
 const NOW = 1000;
 const DUE_REMINDER = { id: 'reminder', dueAt: NOW };
@@ -48,4 +49,19 @@ test('a reminder for the app waits for the foreground', () => {
 
 test('a visit booked inside the lead time gets no local reminder', () => {
   expect(createPlan()).toEqual({ plan: {}, systemReminders: [], dueReminders: [] });
+});
+
+test('a long agenda has reminders only for its 128 next visits', () => {
+  const now = new Date('2027-03-01T09:00:00Z');
+  const visits = times(400, (index) => ({
+    id: index,
+    start: addHours(now, index - 200),
+    durationMin: 30,
+    status: 'scheduled',
+  }));
+  const preferences = { visitReminders: true, reminderLeadMinutes: 30 };
+
+  const reminders = buildReminders({ visits, assignments: [], preferences, now });
+
+  expect(reminders.map(({ visitId }) => visitId)).toEqual(times(128, (index) => 200 + index));
 });

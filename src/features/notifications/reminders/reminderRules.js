@@ -5,6 +5,8 @@ import { isUpcoming } from '../../visits/visitRules';
 
 // iOS keeps only the 64 pending notifications that fire soonest.
 const MAX_SYSTEM_REMINDER_COUNT = 64;
+// Bounds the work after each visit change. The surplus is for reminders that are already due.
+const MAX_REMINDER_COUNT = 2 * MAX_SYSTEM_REMINDER_COUNT;
 
 /**
  * @typedef {object} PlanEntry
@@ -18,12 +20,13 @@ export function getReminderId({ visitId, start }) {
   return `${visitId}.${new Date(start).getTime()}`;
 }
 
-/** Returns a reminder for each upcoming visit, with the fields of the server's notification. */
+/** Returns the reminders of the next upcoming visits, with the fields of the server's notification. */
 export function buildReminders({ visits, assignments, preferences, now }) {
   if (!preferences.visitReminders) return [];
 
   return visits
     .filter((visit) => isUpcoming(visit, now))
+    .slice(0, MAX_REMINDER_COUNT)
     .map(({ id: visitId, start, propertyId, prospectName }) => ({
       id: getReminderId({ visitId, start }),
       kind: 'visit_reminder',
