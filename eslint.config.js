@@ -124,7 +124,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', 'dev/**', 'e2e/**', 'scripts/**'],
+    files: ['*.config.js', 'benchmarks/**', 'dev/**', 'e2e/**', 'scripts/**'],
     languageOptions: { globals: globals.node },
   },
   {

@@ -49,5 +49,6 @@ module.exports = defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    { name: 'benchmarks', testDir: 'benchmarks', timeout: 1_800_000 },
   ],
 });
