@@ -29,6 +29,8 @@ async def create_temporary_database():
     database_name = f"doorfolio_test_{uuid4().hex}"
     await execute_admin_statement(f"CREATE DATABASE {database_name}")
     try:
+        # Commits need not wait for the disk, because no test restarts PostgreSQL.
+        await execute_admin_statement(f"ALTER DATABASE {database_name} SET synchronous_commit = off")
         yield build_database_url(database_name)
     finally:
         await execute_admin_statement(f"DROP DATABASE {database_name} WITH (FORCE)")
