@@ -12,7 +12,10 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 from doorfolio.config import get_database_settings
 from doorfolio.errors import DatabaseUnavailableError
 
-checkout_lock = asyncio.Lock()
+# A limit of 1 would admit one request per iteration of the event loop, which lowers the throughput.
+MAX_CONCURRENT_CHECKOUTS = 10
+
+checkout_semaphore = asyncio.Semaphore(MAX_CONCURRENT_CHECKOUTS)
 
 
 async def connect_to_database() -> "asyncpg.Connection[asyncpg.Record]":
@@ -51,12 +54,12 @@ def get_autocommit_engine() -> AsyncEngine:
 
 
 async def check_out_connection(db_session: AsyncSession) -> None:
-    """Wait for a pooled connection in order of arrival.
+    """Wait for a pooled connection, approximately in order of arrival.
 
     The pool alone lets a new request overtake a waiting one, so under load some would wait until the timeout.
     """
     try:
-        async with asyncio.timeout(get_database_settings().database_timeout_seconds), checkout_lock:
+        async with asyncio.timeout(get_database_settings().database_timeout_seconds), checkout_semaphore:
             await db_session.connection()
     except TimeoutError as error:
         raise exc.TimeoutError from error
