@@ -48,7 +48,12 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
-    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    {
+      name: 'screenshots',
+      testDir: 'e2e/screenshots',
+      timeout: 300_000,
+      use: { hasSafeArea: true },
+    },
     { name: 'benchmarks', testDir: 'benchmarks', timeout: 1_800_000 },
   ],
 });

@@ -20,6 +20,12 @@ async function emulatePhone(page, cdpSession, { width, height, insets }, colorSc
   await page.setViewportSize({ width, height });
 }
 
+/** Call this before the app loads: a toast keeps the offset that it had when it appeared. */
+export async function emulateSafeArea(page) {
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: REGULAR_PHONE.insets });
+}
+
 /** Returns the first image that repeats, or the last one if the screen never stops changing. */
 async function takeStableScreenshot(page) {
   let previousImage = null;

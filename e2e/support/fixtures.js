@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { storageKeys } from '../../src/config/storageKeys';
+import { emulateSafeArea } from './captureScreen';
 import { configureNetwork } from './network';
 
 function createSignedInStorageState({ token, accountId }) {
@@ -12,12 +13,14 @@ function createSignedInStorageState({ token, accountId }) {
 }
 
 export const test = baseTest.extend({
+  hasSafeArea: [false, { option: true }],
+
   /**
    * `openApp(account, options)` starts the app on a new phone and returns its page. Without an
    * account the app is signed out. `options` are those of `browser.newContext`, plus
    * `beforeLoad(page)`, which can install routes or a clock before the app starts.
    */
-  async openApp({ browser }, provideFixture) {
+  async openApp({ browser, hasSafeArea }, provideFixture) {
     const contexts = [];
     const appErrors = [];
 
@@ -32,6 +35,7 @@ export const test = baseTest.extend({
       }, process.env.E2E_API_URL);
 
       const page = await context.newPage();
+      if (hasSafeArea) await emulateSafeArea(page);
       await beforeLoad?.(page);
       await page.goto(process.env.E2E_PREVIEW_URL);
       return page;
