@@ -11,9 +11,12 @@ from doorfolio.auth.tokens import decode_token
 from doorfolio.config import get_settings
 from doorfolio.database import open_db_session
 from doorfolio.errors import DatabaseUnavailableError, UnauthenticatedError
-from doorfolio.events.hub import Resync, event_hub
-from doorfolio.events.publisher import EventType
+from doorfolio.events.hub import EventQueue, Resync, event_hub
+from doorfolio.events.publisher import Event, EventType
 from doorfolio.models.agent import Agent, AgentStatus
+
+# JavaScript cannot observe the protocol's pings, so the app needs messages to detect a half-open connection.
+HEARTBEAT_INTERVAL_SECONDS = 20
 
 MessageSender = Callable[[dict[str, str]], Awaitable[None]]
 
@@ -34,6 +37,19 @@ async def wait_for_listener() -> None:
         raise DatabaseUnavailableError("event listener is not connected") from error
 
 
+async def wait_for_event(queue: EventQueue, agent: Agent) -> Event | Resync | None:
+    """Return the next event that `agent` may receive, or None after HEARTBEAT_INTERVAL_SECONDS."""
+    try:
+        async with asyncio.timeout(HEARTBEAT_INTERVAL_SECONDS):
+            while True:
+                event = await queue.get()
+                is_city_event = isinstance(event, Event) and event.city_key is not None
+                if agent.status is AgentStatus.ACTIVE or not is_city_event:
+                    return event
+    except TimeoutError:
+        return None
+
+
 async def forward_events(token: str, send_message: MessageSender) -> None:
     """Send `ready`, then the events of the session `token`. Ends only by cancellation or an ApiError."""
     agent = await authenticate_agent(token)
@@ -44,7 +60,10 @@ async def forward_events(token: str, send_message: MessageSender) -> None:
         await send_message({"type": "ready"})
 
         while True:
-            event = await queue.get()
+            event = await wait_for_event(queue, agent)
+            if event is None:
+                await send_message({"type": "heartbeat"})
+                continue
             if isinstance(event, Resync):
                 agent = await authenticate_agent(token)
                 await send_message({"type": "resync"})
@@ -53,5 +72,4 @@ async def forward_events(token: str, send_message: MessageSender) -> None:
                 raise UnauthenticatedError("session has ended")
             if event.type is EventType.AGENT_CHANGED:
                 agent = await authenticate_agent(token)
-            if event.agent_id == agent.id or agent.status is AgentStatus.ACTIVE:
-                await send_message({"type": event.type, "id": str(event.id)})
+            await send_message({"type": event.type, "id": str(event.id)})

@@ -59,8 +59,12 @@ def subscribe_agent(open_socket):
 
 
 async def receive_message(socket):
+    """Return the next message that is not a heartbeat."""
     async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS):
-        return json.loads(await socket.recv())
+        while True:
+            message = json.loads(await socket.recv())
+            if message["type"] != "heartbeat":
+                return message
 
 
 async def receive_close_code(socket):
