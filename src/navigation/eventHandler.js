@@ -11,15 +11,24 @@ import { refetchVisit } from '../features/visits/visitCache';
 
 const REFETCH_INTERVAL_MS = 2000;
 const ALL_QUERIES_KEY = [];
+const REUSE_FETCH_IN_FLIGHT = { cancelRefetch: false };
 
 /** Maps each server event to the data that it makes stale. */
 export function createEventHandler(queryClient) {
   const throttledRefetches = new Map();
 
-  async function refetchQueries(queryKey) {
-    // Invalidation alone would reuse a first fetch in flight, which can predate the event.
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
+  async function refetchQuery(query) {
+    const filters = { queryKey: query.queryKey, exact: true };
+    // A fetch in flight can predate the event, so another follows it. If it were cancelled instead,
+    // frequent events would let no fetch finish on a slow connection.
+    if (query.state.fetchStatus === 'fetching') {
+      await queryClient.refetchQueries(filters, REUSE_FETCH_IN_FLIGHT);
+    }
+    await queryClient.invalidateQueries(filters, REUSE_FETCH_IN_FLIGHT);
+  }
+
+  function refetchQueries(queryKey) {
+    queryClient.getQueryCache().findAll({ queryKey }).forEach(refetchQuery);
   }
 
   // The first event of a burst refetches at once, and the others share one refetch per interval.
