@@ -1,14 +1,17 @@
 // A page cannot schedule a system notification, so the preview is a phone whose user refuses the
-// permission prompt. Reminders then show inside the app.
-const PERMISSION = { granted: false, canAskAgain: true };
-
+// permission prompts. Reminders then show inside the app. A screenshot test can set
+// `window.previewAllowsNotifications`; the reminders that the app then schedules are dropped.
 export async function getPermissionsAsync() {
-  return PERMISSION;
+  return { granted: Boolean(window.previewAllowsNotifications), canAskAgain: true };
 }
 
-export async function requestPermissionsAsync() {
-  return PERMISSION;
+export const requestPermissionsAsync = getPermissionsAsync;
+
+export async function getExactAlarmPermissionsAsync() {
+  return { granted: false, canAskAgain: true };
 }
+
+export async function scheduleNotificationAsync() {}
 
 export async function getAllScheduledNotificationsAsync() {
   return [];
@@ -19,6 +22,8 @@ export function useLastNotificationResponse() {
 }
 
 export async function cancelAllScheduledNotificationsAsync() {}
+
+export async function dismissNotificationAsync() {}
 
 export async function dismissAllNotificationsAsync() {}
 

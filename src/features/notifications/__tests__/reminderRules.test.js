@@ -4,7 +4,7 @@ import times from 'lodash/times';
 import { buildReminders, planReminders } from '../reminders/reminderRules';
 
 const NOW = 1000;
-const DUE_REMINDER = { id: 'reminder', dueAt: NOW };
+const DUE_REMINDER = { id: 'reminder', dueAt: NOW, fallbackDueAt: NOW + 900 };
 const APP_PLAN = { reminder: { dueAt: NOW, presenter: 'app', isDelivered: false } };
 const SYSTEM_PLAN = { reminder: { dueAt: NOW, presenter: 'system', isDelivered: false } };
 
@@ -47,8 +47,22 @@ test('a reminder for the app waits for the foreground', () => {
   expect(createPlan({ previousPlan: plan }).dueReminders).toEqual([DUE_REMINDER]);
 });
 
-test('a visit booked inside the lead time gets no local reminder', () => {
-  expect(createPlan()).toEqual({ plan: {}, systemReminders: [], dueReminders: [] });
+test('a reminder first seen inside its lead time shows in the app at its fallback time', () => {
+  const { plan } = createPlan({ isGranted: false });
+
+  const { dueReminders } = createPlan({ previousPlan: plan, now: DUE_REMINDER.fallbackDueAt });
+
+  expect(dueReminders).toEqual([DUE_REMINDER]);
+});
+
+test('planning again keeps the fallback time', () => {
+  const { plan } = createPlan();
+
+  expect(createPlan({ previousPlan: plan }).plan.reminder.dueAt).toBe(DUE_REMINDER.fallbackDueAt);
+});
+
+test('a reminder first seen at its fallback time is skipped', () => {
+  expect(createPlan({ now: DUE_REMINDER.fallbackDueAt }).plan).toEqual({});
 });
 
 test('a long agenda has reminders only for its 128 next visits', () => {

@@ -77,7 +77,9 @@ export function useReminders() {
 
   // The list is rebuilt on each render, so the effect depends on its content.
   const remindersJson = JSON.stringify(reminders);
-  const dueCount = reminders?.filter(({ dueAt }) => dueAt <= now).length;
+  const dueCount = reminders
+    ?.flatMap(({ dueAt, fallbackDueAt }) => [dueAt, fallbackDueAt])
+    .filter((time) => time <= now).length;
   useEffect(() => {
     applyReminders();
   }, [dueCount, isForeground, needsExactAlarms, remindersJson, serverOffsetMs, status]);

@@ -33,7 +33,7 @@ async function getPermissionStatus(notifications) {
 }
 
 async function canRequestExactAlarms(notifications) {
-  if (Platform.OS !== 'android') return false;
+  // iOS always reports this permission as granted.
   const { granted, canAskAgain } = await notifications.getExactAlarmPermissionsAsync();
   return !granted && canAskAgain;
 }

@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { findLatestAssignment } from '../../assignments/assignmentRules';
-import { isUpcoming } from '../../visits/visitRules';
+import { getAccessWindowStart, isUpcoming } from '../../visits/visitRules';
 
 // iOS keeps only the 64 pending notifications that fire soonest.
 const MAX_SYSTEM_REMINDER_COUNT = 64;
@@ -35,6 +35,7 @@ export function buildReminders({ visits, assignments, preferences, now }) {
       addressLine: findLatestAssignment(assignments, propertyId)?.property.addressLine,
       prospectNames: [prospectName],
       dueAt: subMinutes(start, preferences.reminderLeadMinutes).getTime(),
+      fallbackDueAt: getAccessWindowStart({ start }).getTime(),
     }));
 }
 
@@ -42,10 +43,16 @@ function wasDeliveredBySystem(entry, now) {
   return entry?.presenter === 'system' && entry.dueAt <= now;
 }
 
+/** A reminder whose lead time had passed when the phone first saw it takes its fallback time. */
+function getDueAt({ dueAt, fallbackDueAt }, previousEntry, now) {
+  const usesFallback = dueAt <= now && (!previousEntry || previousEntry.dueAt === fallbackDueAt);
+  return usesFallback ? fallbackDueAt : dueAt;
+}
+
 /**
  * Decides who presents each of `reminders`, which are ordered by `dueAt`. Returns the new `plan`
  * (`{ [id]: PlanEntry }`), the `systemReminders` to schedule and the `dueReminders` to show now.
- * A reminder that is already due when first seen is skipped: its visit was only just booked.
+ * A reminder that is first seen after both of its times is skipped: its visit was only just booked.
  */
 export function planReminders({ reminders, previousPlan, isGranted, isForeground, now }) {
   const plan = {};
@@ -53,14 +60,15 @@ export function planReminders({ reminders, previousPlan, isGranted, isForeground
   const dueReminders = [];
 
   for (const reminder of reminders) {
-    const { id, dueAt } = reminder;
+    const { id } = reminder;
     const previousEntry = previousPlan[id];
+    const dueAt = getDueAt(reminder, previousEntry, now);
 
     if (previousEntry?.isDelivered || wasDeliveredBySystem(previousEntry, now)) {
       plan[id] = { ...previousEntry, isDelivered: true };
     } else if (dueAt > now) {
       const usesSystem = isGranted && systemReminders.length < MAX_SYSTEM_REMINDER_COUNT;
-      if (usesSystem) systemReminders.push(reminder);
+      if (usesSystem) systemReminders.push({ ...reminder, dueAt });
       plan[id] = { dueAt, presenter: usesSystem ? 'system' : 'app', isDelivered: false };
     } else if (previousEntry) {
       if (isForeground) dueReminders.push(reminder);
