@@ -1,3 +1,5 @@
+import { subDays } from 'date-fns';
+
 import {
   ADJUSTABLE_CLOCK,
   advanceClock,
@@ -7,10 +9,13 @@ import {
   confirmLease,
   createPartnerWithVisit,
   expect,
+  failRequests,
   goOffline,
+  locateCode,
   lockSimulator,
   openAccessCode,
   operations,
+  pauseRequests,
   test,
 } from '../support';
 
@@ -76,10 +81,59 @@ test('Access Code without an answer', async ({ openApp }) => {
   await captureState(page, 'closed', 'This visit has ended');
 });
 
+test('Access Code with a warning', async ({ openApp }) => {
+  const { partner, visit } = await createPartnerWithVisit();
+  const page = await openApp(partner);
+  await openAccessCode(page, visit);
+  await expect(locateCode(page)).toBeVisible();
+
+  // Until the lock confirms an extension, the server returns the previous validTo.
+  const accessCode = await partner.api.get(`/visits/${visit.id}/access-codes/current`);
+  await page.route('**/access-codes/current', (route) => route.fulfill({ json: accessCode }));
+  await partner.api.patch(`/visits/${visit.id}`, { durationMin: 45 });
+  await captureState(page, 'extension-pending', "The lock doesn't have the visit's new end time");
+
+  await failRequests(page, '**/access-codes/current');
+  await partner.api.post(`/visits/${visit.id}/access-codes`, {});
+  await captureState(page, 'unconfirmed', 'still your latest code');
+});
+
+test('Access Code after a refused request', async ({ openApp }) => {
+  const { partner, visit } = await createPartnerWithVisit();
+  const page = await openApp(partner);
+  await failRequests(page, '**/access-codes');
+  await openAccessCode(page, visit);
+  await captureState(page, 'error', "We couldn't get your code");
+
+  await page.route('**/access-codes', (route) =>
+    route.fulfill({ status: 429, json: { code: 'refresh_limit_reached' } }),
+  );
+  await clickButton(page, 'Retry');
+  await captureState(page, 'refresh-limit-without-code', 'This visit has used all of its codes.');
+});
+
+for (const [name, fields, expectedText] of [
+  ['no-show', { status: 'no_show' }, 'This visit was a no-show'],
+  ['done', { status: 'done', outcome: 'interested' }, 'This visit is done'],
+]) {
+  test(`Access Code of a ${name} visit`, async ({ openApp }) => {
+    const { partner, property, visit } = await createPartnerWithVisit({
+      startsInMinutes: -5,
+      queuedAt: subDays(new Date(), 1),
+    });
+    await lockSimulator.setBehavior(property.lockId, { mode: 'fail' });
+    const page = await openApp(partner);
+    await openAccessCode(page, visit);
+
+    await partner.api.patch(`/visits/${visit.id}`, fields);
+    await captureState(page, name, expectedText);
+  });
+}
+
 test('Access Code while loading', async ({ openApp }) => {
   const { partner, visit } = await createPartnerWithVisit();
   const page = await openApp(partner);
-  await page.route('**/access-codes/current', () => {});
+  await pauseRequests(page, '**/access-codes/current');
   await openAccessCode(page, visit);
 
   await captureState(page, 'loading', 'Getting your code…');
@@ -104,7 +158,6 @@ test('Access Code after a failed write', async ({ openApp }) => {
   await page.route(`**/visits/${visit.id}?*`, (route) =>
     route.fulfill({
       status: 409,
-      headers: { 'Access-Control-Allow-Origin': '*' },
       json: { code: 'visit_started' },
     }),
   );

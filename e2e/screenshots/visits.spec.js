@@ -6,8 +6,10 @@ import {
   createProperty,
   createVisit,
   expect,
+  failRequests,
   goOffline,
   goOnline,
+  pauseRequests,
   reserveProperty,
   signInSeededAccount,
   test,
@@ -67,7 +69,7 @@ test('Agenda and Visit Form of a new partner', async ({ openApp }) => {
 
 test('Agenda while loading', async ({ openApp }) => {
   const page = await openApp(await createPartner(), {
-    beforeLoad: (newPage) => newPage.route('**/visits?*', () => {}),
+    beforeLoad: (newPage) => pauseRequests(newPage, '**/visits?*'),
   });
   await page.getByRole('tab', { name: 'Agenda' }).click();
 
@@ -76,10 +78,7 @@ test('Agenda while loading', async ({ openApp }) => {
 
 test('Agenda after a failed request', async ({ openApp }) => {
   const page = await openApp(await createPartner(), {
-    beforeLoad: (newPage) =>
-      newPage.route('**/visits?*', (route) =>
-        route.fulfill({ status: 503, json: { code: 'database_unavailable' } }),
-      ),
+    beforeLoad: (newPage) => failRequests(newPage, '**/visits?*'),
   });
   await page.getByRole('tab', { name: 'Agenda' }).click();
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
@@ -193,15 +192,26 @@ test('Visit Detail of a running visit with long texts', async ({ openApp }) => {
 
   await pressButton(page, 'Not now');
   await pressButton(page, 'Mark done');
-  await page.getByRole('radio', { name: 'Application' }).click();
   await captureScreen(page, 'visit-detail-outcome');
 
+  await page.getByRole('radio', { name: 'Application' }).click();
   await pressButton(page, 'Save outcome');
   await page.getByRole('button', { name: 'Edit visit' }).click({ trial: true });
   await captureScreen(page, 'visit-detail-done');
 
   await pressButton(page, 'Edit notes');
   await captureScreen(page, 'visit-notes-form');
+});
+
+test('Visit Detail after the end, until the visit is cancelled', async ({ openApp }) => {
+  const { page, partner, visit } = await openAgendaWithVisit(openApp, { startsInMinutes: -90 });
+  await getVisitRow(page, PROSPECT).click();
+  await captureScreen(page, 'visit-detail-ended');
+
+  await partner.api.patch(`/visits/${visit.id}`, { status: 'cancelled' });
+  await expect(page.getByRole('button', { name: 'Mark done' })).toBeHidden();
+  await pressButton(page, 'Message');
+  await captureScreen(page, 'visit-detail-cancelled');
 });
 
 test('Visit Detail of a visit that another phone deleted', async ({ openApp }) => {

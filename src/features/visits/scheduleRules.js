@@ -6,14 +6,14 @@ import { subDays } from 'date-fns/subDays';
 import { subMinutes } from 'date-fns/subMinutes';
 
 import { sliceVisits } from './visitList';
-import { getVisitEnd, isBooked, MAX_DURATION_MIN } from './visitRules';
+import { getVisitEnd, isDone, isScheduled, MAX_DURATION_MIN } from './visitRules';
 
 const KM_PER_DEGREE = 111.2;
 // 20 km/h along the straight line, which allows for city streets and traffic.
 const TRAVEL_MINUTES_PER_KM = 3;
 
 export function blocksTime(visit) {
-  return isBooked(visit) && (visit.status === 'scheduled' || visit.status === 'done');
+  return isScheduled(visit) || isDone(visit);
 }
 
 function getOtherBlockingVisits(visits, slot, startFrom, startBefore) {

@@ -56,11 +56,13 @@ export function needsOutcome(visit, now) {
   return isScheduled(visit) && now >= getVisitEnd(visit);
 }
 
-/** Returns true for a scheduled visit, and for a done one whose code may still be valid. */
-export function canOpenAccessCode(visit, now) {
-  return (
-    isScheduled(visit) || (isBooked(visit) && visit.status === 'done' && now < getCodeExpiry(visit))
-  );
+export function isDone(visit) {
+  return visit.status === 'done' && isBooked(visit);
+}
+
+/** Returns true when the visit can get no new code, but one issued earlier would still be valid. */
+export function isInCodeGracePeriod(visit, now) {
+  return (isDone(visit) || needsOutcome(visit, now)) && now < getCodeExpiry(visit);
 }
 
 /** Returns the minutes that one extension adds: 0 at the maximum duration. */

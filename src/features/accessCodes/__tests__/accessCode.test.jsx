@@ -168,3 +168,13 @@ test('a refreshed code replaces the previous one although a concurrent read fail
 
   expect(await screen.findByText(/2 refreshes left/)).toBeOnTheScreen();
 });
+
+test('a cancelled visit leads to a new one for the same prospect', async () => {
+  getVisit().status = 'cancelled';
+  const user = await renderApp('partner');
+  await openCode();
+
+  await pressButton(user, 'Book again');
+
+  expect(await screen.findByLabelText('Prospect name')).toHaveDisplayValue('Elias Virtanen');
+});

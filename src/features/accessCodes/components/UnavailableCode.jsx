@@ -5,20 +5,21 @@ import { View } from 'react-native';
 import Button from '../../../components/Button';
 import { formatRelativeDay, formatTime } from '../../../utils/dateFormat';
 import FailedWritePanel from '../../visits/components/FailedWritePanel';
+import { useBookAgain } from '../../visits/hooks/useBookAgain';
 import { getAccessWindowStart, isAccessWindowOpen } from '../../visits/visitRules';
 import CallOperationsButton from './CallOperationsButton';
 import StateMessage from './StateMessage';
 
 const STATES = {
-  cancelled: { icon: 'key-remove', tone: 'neutral', actions: ['openVisit'] },
-  closed: { icon: 'clock-remove-outline', tone: 'neutral', actions: ['openVisit', 'call'] },
+  cancelled: { icon: 'key-remove', tone: 'neutral', actions: ['bookAgain', 'openVisit'] },
+  closed: { icon: 'clock-remove-outline', tone: 'neutral', actions: ['bookAgain', 'call'] },
   done: { icon: 'check', tone: 'success', actions: ['openVisit', 'call'] },
   expired: { icon: 'timer-off-outline', tone: 'neutral', actions: ['renew', 'call'] },
   failed: { icon: 'alert-circle-outline', tone: 'danger', actions: ['retry', 'call'] },
   failedWrite: { icon: 'sync-alert', tone: 'danger', actions: ['resolveWrite'] },
   limitReached: { icon: 'key-alert-outline', tone: 'warning', actions: ['retry', 'call'] },
   lockUnavailable: { icon: 'lock-alert-outline', tone: 'danger', actions: ['retry', 'call'] },
-  no_show: { icon: 'key-remove', tone: 'neutral', actions: ['openVisit'] },
+  no_show: { icon: 'key-remove', tone: 'neutral', actions: ['bookAgain', 'openVisit'] },
   noLock: { icon: 'lock-off-outline', tone: 'neutral', actions: ['call'] },
   notOpen: { icon: 'clock-outline', tone: 'info', actions: ['openVisit'] },
   notVisitable: { icon: 'home-lock', tone: 'neutral', actions: ['openVisit', 'call'] },
@@ -30,6 +31,7 @@ const STATES = {
 export default function UnavailableCode({ state, visit, error, now, onRetry }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const bookAgain = useBookAgain(visit);
 
   const { icon, tone, actions } = STATES[state];
   const windowStart = getAccessWindowStart(visit);
@@ -44,6 +46,7 @@ export default function UnavailableCode({ state, visit, error, now, onRetry }) {
   };
   const getNewCode = { label: t('accessCodes.getNewCode'), icon: 'key-variant', onPress: onRetry };
   const buttons = {
+    bookAgain: { label: t('visits.detail.bookAgain'), icon: 'calendar-plus', onPress: bookAgain },
     openVisit,
     renew: isAccessWindowOpen(visit, now) ? getNewCode : openVisit,
     retry: { label: t('common.retry'), icon: 'refresh', onPress: onRetry },

@@ -1,6 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { addVisit, buildErrorReply, fakeApi, navigateTo, renderApp } from '../../../../dev/jest';
+import {
+  addVisit,
+  buildErrorReply,
+  fakeApi,
+  navigateTo,
+  renderApp,
+  spendMinutesInBackground,
+} from '../../../../dev/jest';
 
 async function openAgenda(params) {
   const user = await renderApp('partner');
@@ -49,6 +56,16 @@ test('Today returns from another week', async () => {
   await user.press(screen.getByRole('button', { name: 'Today, 15 June' }));
 
   expect(await screen.findByText('Today · 2 visits')).toBeVisible();
+});
+
+test('Agenda opened on a visit of today shows the new day after midnight', async () => {
+  addVisit(fakeApi.state, { start: '2027-06-16T12:00:00Z', prospectName: 'Jonas Berg' });
+  await openAgenda({ date: '2027-06-15T12:00:00Z' });
+  await screen.findByText('Today · 2 visits');
+
+  await spendMinutesInBackground(24 * 60);
+
+  expect(await screen.findByText('Today · 1 visit')).toBeVisible();
 });
 
 test('a failed write can be reached from another week', async () => {

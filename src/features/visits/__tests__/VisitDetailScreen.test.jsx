@@ -34,6 +34,30 @@ test('a visit that has started cannot be deleted', async () => {
   expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
 });
 
+test('Mark done preselects no outcome', async () => {
+  const { user } = await openVisit({ startsInMinutes: -5 });
+
+  await user.press(screen.getByRole('button', { name: 'Mark done' }));
+
+  expect(await screen.findByRole('button', { name: 'Save outcome' })).toBeDisabled();
+  expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+});
+
+test('a visit that ended an hour ago offers its outcome and no code', async () => {
+  await openVisit({ startsInMinutes: -90 });
+
+  expect(screen.getByRole('button', { name: 'Mark done' })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: /access code/i })).toBeNull();
+});
+
+test('a done visit offers only the code that it may already have', async () => {
+  await openVisit({ startsInMinutes: -5, status: 'done', outcome: 'interested' });
+
+  expect(screen.getByRole('button', { name: /access code/i })).toHaveAccessibleName(
+    'Show access code',
+  );
+});
+
 test('Extend adds 15 minutes to a running visit', async () => {
   const { user, visit } = await openVisit({ startsInMinutes: -5 });
 
@@ -60,6 +84,16 @@ test('Message opens the SMS app with a ready text', async () => {
   expect(decodeURIComponent(Linking.openURL.mock.lastCall[0])).toMatch(
     /^sms:\+358501234567[?&]body=Hi Elias, .* I'm at Bulevardi 21 C 9\./,
   );
+});
+
+test('Message has a ready text for a cancelled visit', async () => {
+  const { user } = await openVisit({ status: 'cancelled' });
+
+  await user.press(screen.getByRole('button', { name: 'Message' }));
+
+  expect(
+    await screen.findByText(/your visit to Bulevardi 21 C 9 .* is cancelled/),
+  ).toBeOnTheScreen();
 });
 
 test('Book again opens the form with the same prospect', async () => {

@@ -3,7 +3,7 @@ import times from 'lodash/times';
 
 import { groupVisitsByDay } from '../agendaRules';
 import { findNextFreeStart, findOverlappingVisit, findTravelWarnings } from '../scheduleRules';
-import { canOpenAccessCode, getChangedFields, getExtensionMinutes } from '../visitRules';
+import { getChangedFields, getExtensionMinutes, isInCodeGracePeriod } from '../visitRules';
 import { buildVisit, buildWrite, getLocalTime } from './builders';
 
 describe('overlap', () => {
@@ -104,12 +104,14 @@ test.each([
 });
 
 test.each([
-  ['scheduled', '06:00', true],
+  ['scheduled', '10:29', false],
+  ['scheduled', '10:30', true],
+  ['scheduled', '10:45', false],
   ['done', '10:44', true],
   ['done', '10:45', false],
   ['cancelled', '10:00', false],
-])('a %s visit at 10:00 offers its access code at %s: %s', (status, time, expected) => {
-  expect(canOpenAccessCode(buildVisit({ status }), getLocalTime(time))).toBe(expected);
+])('a %s visit at 10:00 is in the code grace period at %s: %s', (status, time, expected) => {
+  expect(isInCodeGracePeriod(buildVisit({ status }), getLocalTime(time))).toBe(expected);
 });
 
 test.each([

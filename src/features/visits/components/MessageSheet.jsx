@@ -10,12 +10,17 @@ import { composeSms } from '../../../utils/externalApps';
 import { getFirstName } from '../../../utils/text';
 import { useAssignedProperty } from '../hooks/useAssignedProperty';
 
-const TEMPLATES = [
-  { name: 'confirm', icon: 'calendar-check-outline', tone: 'success' },
-  { name: 'late', icon: 'clock-alert-outline', tone: 'warning' },
-  { name: 'arrived', icon: 'map-marker-check-outline', tone: 'info' },
-  { name: 'custom', icon: 'pencil-outline', tone: 'neutral' },
-];
+const TEMPLATES_BY_STATUS = {
+  scheduled: [
+    { name: 'confirm', icon: 'calendar-check-outline', tone: 'success' },
+    { name: 'late', icon: 'clock-alert-outline', tone: 'warning' },
+    { name: 'arrived', icon: 'map-marker-check-outline', tone: 'info' },
+  ],
+  done: [{ name: 'followUp', icon: 'message-reply-text-outline', tone: 'success' }],
+  no_show: [{ name: 'missed', icon: 'calendar-refresh-outline', tone: 'warning' }],
+  cancelled: [{ name: 'cancelled', icon: 'calendar-remove-outline', tone: 'danger' }],
+};
+const CUSTOM_TEMPLATE = { name: 'custom', icon: 'pencil-outline', tone: 'neutral' };
 
 /** Ready texts for the prospect. Each opens in the phone's SMS app, where it can be edited. */
 export default function MessageSheet({ visit, isOpen, onClose }) {
@@ -23,6 +28,7 @@ export default function MessageSheet({ visit, isOpen, onClose }) {
   const { data: agent } = useAgent();
   const property = useAssignedProperty(visit.propertyId);
 
+  const templates = [...TEMPLATES_BY_STATUS[visit.status], CUSTOM_TEMPLATE];
   const values = {
     name: getFirstName(visit.prospectName),
     agentName: agent?.fullName,
@@ -39,7 +45,7 @@ export default function MessageSheet({ visit, isOpen, onClose }) {
   return (
     <Sheet isOpen={isOpen} title={t('visits.messages.title', values)} onClose={onClose}>
       <RowGroup>
-        {TEMPLATES.map(({ name, icon, tone }) => {
+        {templates.map(({ name, icon, tone }) => {
           const body = t(`visits.messages.${name}.body`, values);
           return (
             <Row

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -9,6 +8,7 @@ import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
 import { callPhone } from '../../../utils/externalApps';
 import { formatPhone } from '../../../utils/phone';
+import { useBookAgain } from '../hooks/useBookAgain';
 import MessageSheet from './MessageSheet';
 
 function ActionTile({ icon, label, onPress }) {
@@ -28,19 +28,10 @@ function ActionTile({ icon, label, onPress }) {
 }
 
 export default function ProspectCard({ visit }) {
-  const { prospectName, prospectPhone, propertyId } = visit;
+  const { prospectName, prospectPhone } = visit;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const bookAgain = useBookAgain(visit);
   const [isMessageSheetOpen, setIsMessageSheetOpen] = useState(false);
-
-  function bookAgain() {
-    navigation.navigate('VisitForm', {
-      propertyId,
-      prospectName,
-      prospectPhone,
-      returnsToAgenda: true,
-    });
-  }
 
   return (
     <Card className="gap-3.5 p-4">

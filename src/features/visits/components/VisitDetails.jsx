@@ -1,25 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import ScreenFooter from '../../../components/ScreenFooter';
 import ScreenScrollView from '../../../components/ScreenScrollView';
+import SectionHeader from '../../../components/SectionHeader';
 import { useNow } from '../../../hooks/useNow';
-import { blocksTime } from '../scheduleRules';
-import { canOpenAccessCode, getExtensionMinutes, isBooked, isRunning } from '../visitRules';
+import {
+  getExtensionMinutes,
+  isBooked,
+  isDone,
+  isInCodeGracePeriod,
+  isRunning,
+  isScheduled,
+  isUpcoming,
+  needsOutcome,
+} from '../visitRules';
 import ExtendButton from './ExtendButton';
 import FailedWritePanel from './FailedWritePanel';
-import OutcomeSection from './OutcomeSection';
+import OutcomeActions from './OutcomeActions';
+import OutcomeSheet from './OutcomeSheet';
 import ProspectCard from './ProspectCard';
 import RemovalActions from './RemovalActions';
 import VisitHeading from './VisitHeading';
 import VisitPropertyCard from './VisitPropertyCard';
 
+/** The footer holds the next step: the code until the visit ends, and then its outcome. */
 export default function VisitDetails({ visit, onRefresh }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
+  const [isChoosingOutcome, setIsChoosingOutcome] = useState(false);
+
+  const openAccessCode = () => navigation.navigate('AccessCode', { visitId: visit.id });
+  const openOutcomeSheet = () => setIsChoosingOutcome(true);
 
   return (
     <>
@@ -31,20 +47,44 @@ export default function VisitDetails({ visit, onRefresh }) {
           </Card>
         )}
         {isRunning(visit, now) && getExtensionMinutes(visit) > 0 && <ExtendButton visit={visit} />}
+        {isInCodeGracePeriod(visit, now) && (
+          <Button
+            label={t('visits.detail.showAccessCode')}
+            icon="key-variant"
+            variant="secondary"
+            onPress={openAccessCode}
+          />
+        )}
         <ProspectCard visit={visit} />
         <VisitPropertyCard propertyId={visit.propertyId} />
-        {blocksTime(visit) && <OutcomeSection visit={visit} now={now} />}
+        {(isUpcoming(visit, now) || isDone(visit)) && (
+          <>
+            <SectionHeader title={t('visits.outcome.title')} />
+            <OutcomeActions visit={visit} now={now} onChooseOutcome={openOutcomeSheet} />
+          </>
+        )}
         {isBooked(visit) && <RemovalActions visit={visit} now={now} />}
       </ScreenScrollView>
-      {canOpenAccessCode(visit, now) && (
+      {isUpcoming(visit, now) && (
         <ScreenFooter>
           <Button
             label={t('visits.detail.getAccessCode')}
             icon="key-variant"
-            onPress={() => navigation.navigate('AccessCode', { visitId: visit.id })}
+            variant={visit.failedWrite ? 'secondary' : 'primary'}
+            onPress={openAccessCode}
           />
         </ScreenFooter>
       )}
+      {needsOutcome(visit, now) && (
+        <ScreenFooter>
+          <OutcomeActions visit={visit} now={now} isPrimary onChooseOutcome={openOutcomeSheet} />
+        </ScreenFooter>
+      )}
+      <OutcomeSheet
+        visit={visit}
+        isOpen={isChoosingOutcome && (isScheduled(visit) || isDone(visit))}
+        onClose={() => setIsChoosingOutcome(false)}
+      />
     </>
   );
 }

@@ -11,6 +11,19 @@ import { useAssignedProperty } from '../hooks/useAssignedProperty';
 import { blocksTime } from '../scheduleRules';
 import { getPillProps, getSyncState, getVisitState } from '../visitText';
 
+function DetailLine({ icon, text }) {
+  return (
+    <View className="flex-row gap-1">
+      <View className="pt-0.5">
+        <Icon name={icon} size={14} color="tertiary" />
+      </View>
+      <Text variant="caption" color="secondary" numberOfLines={2} className="shrink">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
 /**
  * A visit in a Card or a RowGroup; it opens Visit Detail. `hasDate` adds the day, for a list that
  * spans days, and `hasAddress={false}` suits a list of one property's visits.
@@ -48,15 +61,9 @@ export default function VisitRow({ visit, hasDate = false, hasAddress = true }) 
             {visit.prospectName}
           </Text>
           {hasDate && (
-            <Text variant="caption" color="secondary">
-              {formatRelativeDay(visit.start, now)}
-            </Text>
+            <DetailLine icon="calendar-blank-outline" text={formatRelativeDay(visit.start, now)} />
           )}
-          {hasAddress && property && (
-            <Text variant="caption" color="secondary" numberOfLines={2}>
-              {property.addressLine}
-            </Text>
-          )}
+          {hasAddress && property && <DetailLine icon="home-outline" text={property.addressLine} />}
         </View>
         {hasPill && <Pill {...getPillProps(state, visit, now)} />}
       </View>

@@ -14,24 +14,20 @@ import AgendaSkeleton from '../components/AgendaSkeleton';
 import AgendaToolbar from '../components/AgendaToolbar';
 import TodayButton from '../components/TodayButton';
 import WeekStrip from '../components/WeekStrip';
+import { useSelectedDate } from '../hooks/useSelectedDate';
 import { useWeekVisits } from '../hooks/useWeekVisits';
 
-export default function AgendaScreen({ navigation, route }) {
+export default function AgendaScreen({ navigation }) {
   const { t } = useTranslation();
   const now = useNow();
   const [view, setView] = useState('day');
+  const [selectedDate, selectDate] = useSelectedDate(now);
 
-  // Without the parameter the selection follows the clock past midnight.
-  const selectedDate = new Date(route.params?.date ?? now);
   const weekStart = startOfISOWeek(selectedDate);
   const { query, visits } = useWeekVisits(weekStart, now);
   const days = groupVisitsByDay(weekStart, visits);
   const shownDays = days.filter(({ date }) => view === 'week' || isSameDay(date, selectedDate));
   const isTodayShown = shownDays.some(({ date }) => isSameDay(date, now));
-
-  function selectDate(date) {
-    navigation.setParams({ date: isSameDay(date, now) ? undefined : date.toISOString() });
-  }
 
   function showDay(date) {
     selectDate(date);

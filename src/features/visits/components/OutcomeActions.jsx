@@ -1,20 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Button from '../../../components/Button';
-import SectionHeader from '../../../components/SectionHeader';
 import Text from '../../../components/Text';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatTime } from '../../../utils/dateFormat';
-import { getAccessWindowStart, hasStarted } from '../visitRules';
+import { getAccessWindowStart, hasStarted, isDone } from '../visitRules';
 import ConfirmedActionButton from './ConfirmedActionButton';
-import OutcomeSheet from './OutcomeSheet';
 
-const BUTTON_CLASS_NAME = 'min-w-[156px] grow';
+function useButtonClassName() {
+  return useIsNarrow() ? 'grow' : 'min-w-[156px] grow';
+}
 
-function ScheduledActions({ visit, now, onChooseOutcome }) {
+function ScheduledActions({ visit, now, isPrimary = false, onChooseOutcome }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
+  const buttonClassName = useButtonClassName();
   const canMarkDone = now >= getAccessWindowStart(visit);
   const canMarkNoShow = hasStarted(visit, now);
 
@@ -23,11 +25,11 @@ function ScheduledActions({ visit, now, onChooseOutcome }) {
       <View className="flex-row flex-wrap gap-3">
         <Button
           label={t('visits.outcome.markDone')}
-          icon="check"
-          variant="secondary"
+          icon={isNarrow ? null : 'check'}
+          variant={isPrimary ? 'primary' : 'secondary'}
           isDisabled={!canMarkDone}
           onPress={onChooseOutcome}
-          className={BUTTON_CLASS_NAME}
+          className={buttonClassName}
         />
         <ConfirmedActionButton
           visit={visit}
@@ -35,7 +37,7 @@ function ScheduledActions({ visit, now, onChooseOutcome }) {
           runAction={(actions) => actions.updateVisit(visit, { status: 'no_show' })}
           variant="secondary"
           isDisabled={!canMarkNoShow}
-          className={BUTTON_CLASS_NAME}
+          className={buttonClassName}
         />
       </View>
       {!canMarkNoShow && (
@@ -52,6 +54,7 @@ function ScheduledActions({ visit, now, onChooseOutcome }) {
 function DoneActions({ visit, onChooseOutcome }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const buttonClassName = useButtonClassName();
 
   return (
     <View className="flex-row flex-wrap gap-3">
@@ -59,29 +62,19 @@ function DoneActions({ visit, onChooseOutcome }) {
         label={t('visits.outcome.change')}
         variant="secondary"
         onPress={onChooseOutcome}
-        className={BUTTON_CLASS_NAME}
+        className={buttonClassName}
       />
       <Button
         label={t('visits.form.notesTitle')}
         variant="secondary"
         onPress={() => navigation.navigate('VisitForm', { visitId: visit.id })}
-        className={BUTTON_CLASS_NAME}
+        className={buttonClassName}
       />
     </View>
   );
 }
 
 /** Records how a scheduled visit went, or corrects the record of a done one. */
-export default function OutcomeSection({ visit, now }) {
-  const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const Actions = visit.status === 'done' ? DoneActions : ScheduledActions;
-
-  return (
-    <>
-      <SectionHeader title={t('visits.outcome.title')} />
-      <Actions visit={visit} now={now} onChooseOutcome={() => setIsSheetOpen(true)} />
-      <OutcomeSheet visit={visit} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
-    </>
-  );
+export default function OutcomeActions(props) {
+  return isDone(props.visit) ? <DoneActions {...props} /> : <ScheduledActions {...props} />;
 }
