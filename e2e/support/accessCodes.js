@@ -1,14 +1,12 @@
 import { expect } from '@playwright/test';
 
-import { createPartner } from './accounts';
-import { createProperty, createVisit, reserveProperty } from './records';
+import { createVisit } from './records';
 import { clickButton } from './steps';
+import { createPartnerWithProperty } from './visitSteps';
 
 /** Creates a partner with one property and one visit, by default inside its code window. */
 export async function createPartnerWithVisit({ property: propertyFields, ...visitFields } = {}) {
-  const partner = await createPartner();
-  const property = await createProperty(partner, propertyFields);
-  const assignment = await reserveProperty(partner, property);
+  const { partner, property, assignment } = await createPartnerWithProperty(propertyFields);
   const visit = await createVisit(partner, property, { startsInMinutes: 10, ...visitFields });
   return { partner, property, assignment, visit };
 }

@@ -17,7 +17,7 @@ const STATES = {
   expired: { icon: 'timer-off-outline', tone: 'neutral', actions: ['renew', 'call'] },
   failed: { icon: 'alert-circle-outline', tone: 'danger', actions: ['retry', 'call'] },
   failedWrite: { icon: 'sync-alert', tone: 'danger', actions: ['resolveWrite'] },
-  limitReached: { icon: 'key-alert-outline', tone: 'warning', actions: ['retry', 'call'] },
+  limitReached: { icon: 'key-alert-outline', tone: 'warning', actions: ['call', 'retry'] },
   lockUnavailable: { icon: 'lock-alert-outline', tone: 'danger', actions: ['retry', 'call'] },
   no_show: { icon: 'key-remove', tone: 'neutral', actions: ['bookAgain', 'openVisit'] },
   noLock: { icon: 'lock-off-outline', tone: 'neutral', actions: ['call'] },
