@@ -1,10 +1,8 @@
 """The yearly payout statement, as CSV for a spreadsheet."""
 
-import csv
 from collections import defaultdict
 from collections.abc import Sequence
 from decimal import Decimal
-from io import StringIO
 from typing import Literal
 from zoneinfo import ZoneInfo
 
@@ -32,6 +30,7 @@ KIND_LABELS = {PayoutKind.SIGNING: "Signing bonus", PayoutKind.MONTHLY: "Monthly
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r")
 # Spreadsheets in locales with a decimal comma split fields on semicolons.
 DELIMITERS = {".": ",", ",": ";"}
+LINE_TERMINATOR = "\r\n"
 
 
 def build_statement(
@@ -39,13 +38,13 @@ def build_statement(
 ) -> bytes:
     rows = [build_line_row(line, time_zone) for line in lines] + build_total_rows(lines)
 
-    output_buffer = StringIO()
-    writer = csv.DictWriter(output_buffer, COLUMNS, delimiter=DELIMITERS[decimal_separator])
-    writer.writeheader()
+    delimiter = DELIMITERS[decimal_separator]
+    content = delimiter.join(COLUMNS) + LINE_TERMINATOR
     for row in rows:
-        writer.writerow({column: format_cell(value, decimal_separator) for column, value in row.items()})
+        cells = (format_cell(row.get(column, ""), decimal_separator) for column in COLUMNS)
+        content += delimiter.join(cells) + LINE_TERMINATOR
     # Excel decodes a CSV file as UTF-8 only when it starts with a byte order mark.
-    return output_buffer.getvalue().encode("utf-8-sig")
+    return content.encode("utf-8-sig")
 
 
 def build_line_row(line: PayoutLine, time_zone: ZoneInfo) -> Row:
@@ -53,8 +52,8 @@ def build_line_row(line: PayoutLine, time_zone: ZoneInfo) -> Row:
         "Period": line.period,
         "Date": line.due_date,
         "Type": KIND_LABELS[line.kind],
-        "Property": line.lease.assignment.property.title,
-        "Address": line.lease.assignment.property.address_line,
+        "Property": quote_text(line.lease.assignment.property.title),
+        "Address": quote_text(line.lease.assignment.property.address_line),
         "Monthly rent": line.base_rent,
         "Rate (%)": (line.rate * 100).normalize(),
         "Amount": line.amount,
@@ -78,6 +77,16 @@ def build_total_rows(lines: Sequence[PayoutLine]) -> list[Row]:
 def format_cell(value: object, decimal_separator: DecimalSeparator) -> str:
     if isinstance(value, Decimal):
         return f"{value:f}".replace(".", decimal_separator)
-    text = str(value)
+    return str(value)
+
+
+def quote_text(text: str) -> str:
+    """Quote free text, even without a delimiter in it, which the csv module cannot do per column.
+
+    Gnumeric infers the delimiter from a quoted field. With no field quoted, or with all of them, it
+    splits a semicolon file at its decimal commas.
+    """
     # A leading apostrophe stops a spreadsheet from evaluating the cell as a formula.
-    return f"'{text}" if text.startswith(FORMULA_PREFIXES) else text
+    prefix = "'" if text.startswith(FORMULA_PREFIXES) else ""
+    escaped_text = text.replace('"', '""')
+    return f'"{prefix}{escaped_text}"'

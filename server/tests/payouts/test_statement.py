@@ -91,3 +91,11 @@ async def test_decimal_comma_changes_numbers_and_the_delimiter_but_not_text(agen
 
     row = parse_rows(response, delimiter=";")[0]
     assert (row["Amount"], row["Property"]) == ("40,00", "Flat of 47.5 m²")
+
+
+async def test_title_and_address_are_always_quoted(agent_client, agent):
+    await create_payout_line(await create_assignment(agent, state="leased", title="Studio"))
+
+    response = await agent_client.get("/payout-statements/2027", params={"decimalSeparator": ","})
+
+    assert ';Monthly commission;"Studio";"Annankatu 12 B 7";800,00;' in response.text
