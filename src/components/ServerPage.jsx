@@ -1,3 +1,6 @@
+import times from 'lodash/times';
+import { Fragment } from 'react';
+
 import { useNativeModules } from '../contexts/NativeModulesContext';
 import { useServerPage } from '../hooks/useServerPage';
 import { useThemeColors } from '../styles/theme';
@@ -16,10 +19,16 @@ function handleNavigationRequest({ url }) {
 
 function PageSkeleton() {
   return (
-    <Skeleton className="gap-4 px-4 py-6">
+    <Skeleton className="gap-3 px-4 py-5">
       <SkeletonBlock className="h-6 w-2/5" />
-      <SkeletonBlock className="h-9 w-4/5" />
-      <SkeletonBlock className="h-96" />
+      {times(3, (index) => (
+        <Fragment key={index}>
+          <SkeletonBlock className="h-7 w-3/5" />
+          <SkeletonBlock className="h-3.5" />
+          <SkeletonBlock className="h-3.5" />
+          <SkeletonBlock className="mb-4 h-3.5 w-4/5" />
+        </Fragment>
+      ))}
     </Skeleton>
   );
 }

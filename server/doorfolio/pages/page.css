@@ -39,11 +39,12 @@
 body {
   max-width: 42rem;
   margin: 0 auto;
-  padding: 24px 16px 32px;
+  padding: 20px 16px 32px;
   background: var(--background);
   color: var(--secondary);
   font-family: Inter, system-ui, sans-serif;
-  line-height: 1.6;
+  font-size: 0.9375rem;
+  line-height: 1.55;
   overflow-wrap: break-word;
   -webkit-text-size-adjust: 100%;
 }
@@ -52,8 +53,9 @@ h1,
 h2,
 h3,
 h4 {
-  margin: 32px 0 8px;
+  margin: 28px 0 8px;
   color: var(--text);
+  font-weight: 600;
   line-height: 1.25;
 }
 
@@ -71,9 +73,9 @@ h4 {
 }
 
 header h1 {
-  margin: 12px 0 16px;
-  font-size: 1.875rem;
-  letter-spacing: -0.02em;
+  margin: 12px 0;
+  font-size: 1.5rem;
+  letter-spacing: -0.01em;
 }
 
 .pill {
@@ -86,25 +88,20 @@ header h1 {
   font-weight: 600;
 }
 
-main {
-  padding: 20px;
-  border: 1px solid var(--border);
-  border-radius: 16px;
-  background: var(--surface);
-}
-
 main > :first-child {
   margin-top: 0;
 }
 
-main > :last-child {
+main > :last-child,
+blockquote > :last-child {
   margin-bottom: 0;
 }
 
 footer {
   margin-top: 24px;
+  padding-top: 16px;
+  border-top: 1px solid var(--border);
   font-size: 0.875rem;
-  text-align: center;
 }
 
 footer a {
@@ -114,7 +111,7 @@ footer a {
 p,
 ul,
 ol {
-  margin: 12px 0;
+  margin: 0 0 12px;
 }
 
 ul,
@@ -141,7 +138,7 @@ label {
 
 blockquote {
   margin: 16px 0;
-  padding: 4px 16px;
+  padding: 12px 16px;
   border-radius: 12px;
   background: var(--success-fill);
   color: var(--success-text);
@@ -202,6 +199,8 @@ button {
   background: var(--surface);
   color: var(--text);
   font: inherit;
+  /* Safari on iOS zooms in on an input with smaller text. */
+  font-size: 1rem;
 }
 
 button {

@@ -11,13 +11,24 @@ from markdown_it import MarkdownIt
 
 from doorfolio.config import get_settings
 
-STYLESHEET = files("doorfolio.pages").joinpath("page.css").read_text(encoding="utf-8")
+PACKAGE_FILES = files("doorfolio.pages")
+
+
+def build_font_face(weight: int) -> str:
+    # A WebView cannot use the app's fonts, and a linked font would need CORS there.
+    font_bytes = (PACKAGE_FILES / "fonts" / f"inter-latin-{weight}-normal.woff2").read_bytes()
+    font_url = f"data:font/woff2;base64,{base64.b64encode(font_bytes).decode()}"
+    return f"@font-face {{ font-family: Inter; font-weight: {weight}; src: url({font_url}); }}"
+
+
+PAGE_CSS = (PACKAGE_FILES / "page.css").read_text(encoding="utf-8")
+STYLESHEET = "\n".join([build_font_face(400), build_font_face(600), PAGE_CSS])
 STYLESHEET_HASH = base64.b64encode(hashlib.sha256(STYLESHEET.encode()).digest()).decode()
 
 SECURITY_HEADERS = {
     "Content-Security-Policy": (
         f"default-src 'none'; style-src 'sha256-{STYLESHEET_HASH}'; img-src 'self' data:; "
-        "form-action 'self'; base-uri 'none'"
+        "font-src data:; form-action 'self'; base-uri 'none'"
     ),
     "Referrer-Policy": "no-referrer",
     "X-Content-Type-Options": "nosniff",

@@ -51,6 +51,15 @@ async def test_lesson_page_forbids_scripts(client):
     assert "script-src" not in response.headers["Content-Security-Policy"]
 
 
+async def test_lesson_page_may_load_its_embedded_font(client):
+    module = await create_training_module()
+
+    response = await client.get(f"/training-modules/{module.id}/body")
+
+    assert "url(data:font/woff2;base64," in response.text
+    assert "font-src data:;" in response.headers["Content-Security-Policy"]
+
+
 async def test_unknown_lesson_returns_404(client):
     response = await client.get(f"/training-modules/{uuid4()}/body")
 
