@@ -137,6 +137,12 @@ export function createFakeApi() {
     response.sendStatus(204);
   });
 
+  // The fake sends no mail, so a developer reads a password reset code here.
+  app.get('/fake/reset-codes', (request, response) => {
+    const accounts = fakeApi.state.accounts.filter(({ resetCode }) => resetCode);
+    response.json(accounts.map(({ email, resetCode }) => ({ email, resetCode })));
+  });
+
   app.use((request, response) => sendReply(response, buildErrorReply(404, 'not_found')));
 
   return fakeApi;

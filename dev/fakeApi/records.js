@@ -13,7 +13,14 @@ const STATUS_HISTORIES = {
 };
 
 export function buildAccount(fields) {
-  return { id: randomUUID(), agent: null, notifications: [], completionTimes: {}, ...fields };
+  return {
+    id: randomUUID(),
+    agent: null,
+    notifications: [],
+    completionTimes: {},
+    resetCode: null,
+    ...fields,
+  };
 }
 
 export function buildSession(fields) {

@@ -44,6 +44,12 @@ async function issueAccessCodes(codeCount) {
   return request;
 }
 
+async function requestResetCode() {
+  const { email } = getPartner();
+  await sendRequest('POST /auth/password-reset-requests', { body: { email } });
+  return { body: { email, code: getPartner().resetCode } };
+}
+
 async function completeTraining() {
   for (const { id } of TRAINING_MODULES) {
     await sendRequest('POST /training-progress', { body: { moduleId: id } });
@@ -66,6 +72,9 @@ const CASES = [
   ['DELETE /auth/sessions/:id', 204],
   ['PUT /auth/password', 204, () => ({ body: { currentPassword: getPartner().password } })],
   ['PUT /auth/password', 403],
+  ['POST /auth/password-reset-requests', 204, () => ({ body: { email: getPartner().email } })],
+  ['POST /auth/password-resets', 201, requestResetCode],
+  ['POST /auth/password-resets', 422, () => ({ body: { email: getPartner().email, code: '1' } })],
 
   ['GET /privacy', 200],
   ['GET /account/export', 200],

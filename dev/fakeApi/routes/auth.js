@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { buildAccount, buildSession } from '../records.js';
 import { buildPage, HttpError } from '../replies.js';
 
@@ -42,10 +44,31 @@ function listSessions({ state, session, query }) {
   return { body: buildPage(items, query) };
 }
 
-function changePassword({ account, body: { currentPassword, newPassword } }) {
+/** Ends all of the account's sessions, except `keptSession` if it is given. */
+function replacePassword(state, account, newPassword, keptSession) {
+  Object.assign(account, { password: newPassword, resetCode: null });
+  state.sessions = state.sessions.filter(
+    (session) => session.accountId !== account.id || session === keptSession,
+  );
+}
+
+function changePassword({ state, session, account, body: { currentPassword, newPassword } }) {
   if (currentPassword !== account.password) throw new HttpError(403, 'invalid_password');
-  account.password = newPassword;
+  replacePassword(state, account, newPassword, session);
   return { status: 204 };
+}
+
+function requestPasswordReset({ state, body: { email } }) {
+  const account = findAccount(state, email);
+  if (account) account.resetCode = String(randomInt(100_000, 1_000_000));
+  return { status: 204 };
+}
+
+function resetPassword({ state, body: { email, code, newPassword } }) {
+  const account = findAccount(state, email);
+  if (!code || account?.resetCode !== code) throw new HttpError(422, 'invalid_reset_code');
+  replacePassword(state, account, newPassword);
+  return startSession(state, account);
 }
 
 export const authRoutes = {
@@ -55,4 +78,6 @@ export const authRoutes = {
   'GET /auth/sessions': { access: 'account', handle: listSessions },
   'DELETE /auth/sessions/:id': { access: 'account', handle: deleteSession },
   'PUT /auth/password': { access: 'account', handle: changePassword },
+  'POST /auth/password-reset-requests': { access: 'public', handle: requestPasswordReset },
+  'POST /auth/password-resets': { access: 'public', handle: resetPassword },
 };
