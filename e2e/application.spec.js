@@ -37,7 +37,7 @@ test('acceptance check 1: a new account that registers sees "applied"', async ({
   await page.getByRole('checkbox').click();
   await clickButton(page, 'Submit application');
 
-  await expect(page.getByText('Status: applied')).toBeVisible();
+  await expect(page.getByText(/You've applied/)).toBeVisible();
 });
 
 test('acceptance check 2: completing every module requests activation', async ({ openApp }) => {
@@ -47,7 +47,7 @@ test('acceptance check 2: completing every module requests activation', async ({
 
   for (const { title } of trainingModules.items) await clickButton(page, `Mark complete: ${title}`);
 
-  await expect(page.getByText('Status: awaiting activation')).toBeVisible();
+  await expect(page.getByText(/awaiting activation/)).toBeVisible();
   expect((await trainee.api.get('/agents/me')).activationRequestedAt).not.toBeNull();
 });
 
@@ -62,13 +62,13 @@ test('a failed activation request is sent again at the next start', async ({ ope
 
   await page.reload();
 
-  await expect(page.getByText('Status: awaiting activation')).toBeVisible();
+  await expect(page.getByText(/awaiting activation/)).toBeVisible();
 });
 
 test("a module opens the server's lesson inside the app", async ({ openApp }) => {
   const page = await openApp(await createTrainee());
 
-  await clickButton(page, 'Read module 1');
+  await clickButton(page, 'Module 1');
 
   await expect(page.frameLocator('iframe').getByRole('heading', { level: 1 })).toHaveText(
     'How exclusivity works',

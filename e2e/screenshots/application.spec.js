@@ -1,5 +1,3 @@
-import noop from 'lodash/noop';
-
 import {
   captureScreen,
   clickButton,
@@ -10,13 +8,14 @@ import {
   failRequests,
   fillFields,
   goOffline,
+  pauseRequests,
   signInSeededAccount,
   test,
 } from '../support';
 
 async function openTraining(openApp, options) {
   const page = await openApp(await signInSeededAccount('training'), options);
-  await expect(page.getByText('Status: training')).toBeVisible();
+  await expect(page.getByText('Finish your training')).toBeVisible();
   return page;
 }
 
@@ -50,36 +49,53 @@ test('Training and a lesson', async ({ openApp }) => {
   await expect(page.getByText('2 of 4')).toBeVisible();
   await captureScreen(page, 'application-training');
 
-  await clickButton(page, 'Read module 3');
+  await clickButton(page, 'Module 3');
   await expect(page.frameLocator('iframe').getByText('min read')).toBeVisible();
   await captureScreen(page, 'lesson');
 
   await clickButton(page, 'Back');
   await goOffline(page);
-  await clickButton(page, 'Read module 4');
+  await clickButton(page, 'Module 4');
   await expect(page.getByText('No connection')).toBeVisible();
   await captureScreen(page, 'lesson-offline');
 });
 
 test('Training with no module complete', async ({ openApp }) => {
   const page = await openApp(await createTrainee());
-  await expect(page.getByText('Read module 1')).toBeVisible();
+  await expect(page.getByText('Module 1')).toBeVisible();
 
   await captureScreen(page, 'application-training-start');
 });
 
 test('Training while loading', async ({ openApp }) => {
   const page = await openTraining(openApp, {
-    beforeLoad: (newPage) => newPage.route('**/training-modules?*', noop),
+    beforeLoad: (newPage) => pauseRequests(newPage, '**/training-modules?*'),
   });
 
   await captureScreen(page, 'application-training-loading');
 });
 
+test('Training after an error', async ({ openApp }) => {
+  const page = await openTraining(openApp, {
+    beforeLoad: (newPage) => failRequests(newPage, '**/training-modules?*'),
+  });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+
+  await captureScreen(page, 'application-training-error');
+});
+
+test('The end of a completed lesson', async ({ openApp }) => {
+  const page = await openTraining(openApp);
+  await clickButton(page, 'How exclusivity works');
+  await page.frameLocator('iframe').getByText('Questions?').scrollIntoViewIfNeeded();
+
+  await captureScreen(page, 'lesson-completed');
+});
+
 test('Lesson while loading', async ({ openApp }) => {
   const page = await openTraining(openApp);
-  await page.route('**/body', noop);
-  await clickButton(page, 'Read module 3');
+  await pauseRequests(page, '**/body');
+  await clickButton(page, 'Module 3');
 
   await captureScreen(page, 'lesson-loading');
 });
@@ -87,7 +103,7 @@ test('Lesson while loading', async ({ openApp }) => {
 test('Lesson after an error', async ({ openApp }) => {
   const page = await openTraining(openApp);
   await failRequests(page, '**/body');
-  await clickButton(page, 'Read module 3');
+  await clickButton(page, 'Module 3');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 
   await captureScreen(page, 'lesson-error');

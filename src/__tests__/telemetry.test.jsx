@@ -77,7 +77,7 @@ describe('a render error', () => {
 
     await pressButton(user, 'Back to start');
 
-    expect(await screen.findByText('Status: applied')).toBeOnTheScreen();
+    expect(await screen.findByText(/You've applied/)).toBeOnTheScreen();
   });
 
   test('is reported with the component that threw', async () => {

@@ -25,7 +25,7 @@ test('a registration is sent with normalized values', async () => {
 
   await consentAndSubmit(user);
 
-  await screen.findByText('Status: applied');
+  await screen.findByText(/You've applied/);
   expect(fakeApi.getRequests('POST /agents')[0].body).toEqual({
     fullName: 'Laura Niemi',
     phone: '+358401234567',
@@ -59,6 +59,12 @@ test('a suggested city fills the field', async () => {
   expect(screen.getByLabelText('City')).toHaveDisplayValue('Helsinki');
 });
 
+test('leaving the field with half of a city name warns that it has no properties', async () => {
+  await fillRegistration({ City: 'Hel' });
+
+  expect(await screen.findByText(/We have no properties in “Hel” yet/)).toBeOnTheScreen();
+});
+
 test('a registration whose response was lost succeeds when submitted again', async () => {
   fakeApi.loseNextResponse('POST /agents');
   const user = await fillRegistration();
@@ -67,7 +73,7 @@ test('a registration whose response was lost succeeds when submitted again', asy
 
   await pressButton(user, 'Submit application');
 
-  expect(await screen.findByText('Status: applied')).toBeOnTheScreen();
+  expect(await screen.findByText(/You've applied/)).toBeOnTheScreen();
 });
 
 test('Profile is reachable before registration', async () => {

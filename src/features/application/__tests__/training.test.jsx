@@ -16,7 +16,7 @@ const [FIRST_MODULE, LAST_MODULE] = TRAINING_MODULES;
 
 async function openFirstLesson() {
   const user = await renderApp('training');
-  await pressButton(user, /Read module 1/);
+  await pressButton(user, /Module 1/);
   return { user, webView: await screen.findByLabelText(FIRST_MODULE.title) };
 }
 
@@ -35,7 +35,21 @@ test('completing the lessons one after another requests activation', async () =>
   await screen.findByLabelText(LAST_MODULE.title);
   await pressButton(user, 'Mark complete');
 
-  expect(await screen.findByText('Status: awaiting activation')).toBeOnTheScreen();
+  expect(await screen.findByText(/awaiting activation/)).toBeOnTheScreen();
+});
+
+test('completing a lesson opens the next one', async () => {
+  const { user } = await openFirstLesson();
+
+  await pressButton(user, 'Mark complete');
+
+  expect(await screen.findByRole('heading', { name: 'Module 2 of 2' })).toBeOnTheScreen();
+});
+
+test('a trainee can contact operations', async () => {
+  await renderApp('training');
+
+  expect(await screen.findByRole('button', { name: /Call operations/ })).toBeOnTheScreen();
 });
 
 test('a lesson runs no JavaScript', async () => {
@@ -62,7 +76,7 @@ test('a failed activation request is sent again when the screen is next shown', 
   await pressButton(user, 'Profile');
   await pressButton(user, 'Back');
 
-  expect(await screen.findByText('Status: awaiting activation')).toBeOnTheScreen();
+  expect(await screen.findByText(/awaiting activation/)).toBeOnTheScreen();
 });
 
 test('a failed activation request is sent again on reconnect', async () => {
@@ -71,7 +85,7 @@ test('a failed activation request is sent again on reconnect', async () => {
   await goOffline();
   await goOnline();
 
-  expect(await screen.findByText('Status: awaiting activation')).toBeOnTheScreen();
+  expect(await screen.findByText(/awaiting activation/)).toBeOnTheScreen();
 });
 
 test('a module marked while offline stays incomplete', async () => {

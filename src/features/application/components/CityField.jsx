@@ -1,8 +1,9 @@
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Chip from '../../../components/Chip';
+import Text from '../../../components/Text';
 import TextField from '../../../components/TextField';
 import { usePlatformSettings } from '../../../hooks/usePlatformSettings';
 import { isSameCity, suggestCities } from '../cityRules';
@@ -11,9 +12,15 @@ import { isSameCity, suggestCities } from '../cityRules';
 export default function CityField({ control, name, onSelectSuggestion, ...fieldProps }) {
   const { t } = useTranslation();
   const text = useWatch({ control, name });
+  const { touchedFields } = useFormState({ control, name });
   const servedCities = usePlatformSettings().data?.cities ?? [];
   const suggestions = suggestCities(servedCities, text);
-  const isUnserved = servedCities.length > 0 && suggestions.length === 0;
+  const isUnserved =
+    servedCities.length > 0 &&
+    text.trim() !== '' &&
+    !servedCities.some((city) => isSameCity(city, text));
+  // Until the field first loses the focus, text that has suggestions may be unfinished.
+  const isFinished = touchedFields[name] || suggestions.length === 0;
 
   return (
     <View className="gap-2">
@@ -24,7 +31,6 @@ export default function CityField({ control, name, onSelectSuggestion, ...fieldP
         autoCapitalize="words"
         autoCorrect={false}
         textContentType="addressCity"
-        hint={isUnserved ? t('application.registration.cityUnserved') : undefined}
         {...fieldProps}
       />
       {suggestions.length > 0 && (
@@ -39,6 +45,11 @@ export default function CityField({ control, name, onSelectSuggestion, ...fieldP
             />
           ))}
         </View>
+      )}
+      {isUnserved && isFinished && (
+        <Text variant="caption" color="secondary">
+          {t('application.registration.cityUnserved', { city: text.trim() })}
+        </Text>
       )}
     </View>
   );

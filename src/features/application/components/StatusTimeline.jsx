@@ -2,19 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Card from '../../../components/Card';
-import Pill from '../../../components/Pill';
 import { formatDate } from '../../../utils/dateFormat';
-import { buildTimeline, getApplicationStage } from '../applicationRules';
+import { buildTimeline } from '../applicationRules';
 import TimelineStep from './TimelineStep';
-
-const STAGE_TONES = {
-  applied: 'info',
-  evaluating: 'warning',
-  training: 'highlight',
-  awaitingActivation: 'success',
-  rejected: 'danger',
-  suspended: 'danger',
-};
 
 function describeStep(t, { status, state, startedAt, passedAt }, { activationRequestedAt }) {
   const describeDate = (key, date) =>
@@ -31,16 +21,10 @@ function describeStep(t, { status, state, startedAt, passedAt }, { activationReq
 
 export default function StatusTimeline({ agent }) {
   const { t } = useTranslation();
-  const stage = getApplicationStage(agent);
   const steps = buildTimeline(agent);
 
   return (
-    <Card className="gap-4 p-4">
-      <Pill
-        label={t(`application.stages.${stage}.status`)}
-        tone={STAGE_TONES[stage]}
-        className="self-start"
-      />
+    <Card className="p-4">
       <View role="list">
         {steps.map((step, index) => (
           <TimelineStep

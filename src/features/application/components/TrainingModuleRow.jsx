@@ -33,7 +33,7 @@ export default function TrainingModuleRow({ trainingModule, moduleNumber }) {
     <RowWithAction
       leading={!isNarrow && <IconTile icon="book-open-page-variant-outline" />}
       title={title}
-      subtitle={t('application.training.readModule', { moduleNumber })}
+      subtitle={t('application.training.module', { moduleNumber })}
       onPress={openLesson}
       action={{
         label: t('application.training.markComplete'),

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import Notice from '../../../components/Notice';
 import OperationsContact from '../../../components/OperationsContact';
 import ProfileButton from '../../../components/ProfileButton';
-import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
 import ScreenIntroduction from '../../../components/ScreenIntroduction';
 import ScreenScrollView from '../../../components/ScreenScrollView';
+import SectionHeader from '../../../components/SectionHeader';
+import SectionState from '../../../components/SectionState';
 import Skeleton from '../../../components/Skeleton';
 import SkeletonBlock from '../../../components/SkeletonBlock';
 import SkeletonRows from '../../../components/SkeletonRows';
@@ -20,6 +21,7 @@ import TrainingSection from '../components/TrainingSection';
 import { useTrainingModules } from '../hooks/useTrainingModules';
 
 function Training({ agent }) {
+  const { t } = useTranslation();
   const modulesQuery = useTrainingModules();
   const skeleton = (
     <Skeleton className="gap-3 pt-2">
@@ -30,14 +32,18 @@ function Training({ agent }) {
   );
 
   return (
-    <QueryState query={modulesQuery} skeleton={skeleton}>
+    <SectionState
+      query={modulesQuery}
+      errorTitle={t('application.training.loadFailed')}
+      skeleton={skeleton}
+    >
       {(trainingModules) => (
         <>
           {isActivationRequestDue(agent, trainingModules) && <ActivationRequest />}
           <TrainingSection trainingModules={trainingModules} />
         </>
       )}
-    </QueryState>
+    </SectionState>
   );
 }
 
@@ -46,10 +52,11 @@ export default function ApplicationStatusScreen() {
   const queryClient = useQueryClient();
   const { data: agent, dataUpdatedAt } = useAgent();
   const stage = getApplicationStage(agent);
+  const isSuspended = stage === 'suspended';
 
   return (
     <Screen
-      title={stage === 'suspended' ? t('application.suspendedTitle') : t('application.title')}
+      title={isSuspended ? t('application.suspendedTitle') : t('application.title')}
       leading={<ProfileButton />}
       updatedAt={dataUpdatedAt}
     >
@@ -65,8 +72,15 @@ export default function ApplicationStatusScreen() {
             message={agent.rejectionReason}
           />
         )}
+        {isSuspended && (
+          <>
+            <OperationsContact />
+            <SectionHeader title={t('application.history')} />
+          </>
+        )}
         <StatusTimeline agent={agent} />
-        {agent.status === 'training' ? <Training agent={agent} /> : <OperationsContact />}
+        {agent.status === 'training' && <Training agent={agent} />}
+        {!isSuspended && <OperationsContact />}
       </ScreenScrollView>
     </Screen>
   );

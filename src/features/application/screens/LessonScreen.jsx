@@ -10,17 +10,28 @@ export default function LessonScreen({ route }) {
   const { t } = useTranslation();
   const { moduleId } = route.params;
   const modulesQuery = useTrainingModules();
+  const trainingModules = modulesQuery.data;
+
+  if (!trainingModules) {
+    return (
+      <Screen title={t('application.training.title')}>
+        <QueryState query={modulesQuery} skeleton={null} />
+      </Screen>
+    );
+  }
+
+  const moduleIndex = trainingModules.findIndex(({ id }) => id === moduleId);
+  const title = t('application.training.lessonTitle', {
+    moduleNumber: moduleIndex + 1,
+    moduleCount: trainingModules.length,
+  });
 
   return (
-    <Screen title={t('application.training.lesson')}>
-      <QueryState query={modulesQuery} skeleton={null}>
-        {(trainingModules) => (
-          <Lesson
-            trainingModule={trainingModules.find(({ id }) => id === moduleId)}
-            nextModule={findNextModule(trainingModules, moduleId)}
-          />
-        )}
-      </QueryState>
+    <Screen title={title}>
+      <Lesson
+        trainingModule={trainingModules[moduleIndex]}
+        nextModule={findNextModule(trainingModules, moduleId)}
+      />
     </Screen>
   );
 }
