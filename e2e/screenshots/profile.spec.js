@@ -9,15 +9,35 @@ import {
   createSession,
   createVisit,
   expect,
+  failRequests,
   fillFields,
   goOffline,
   openProfile,
+  pauseRequests,
   reserveProperty,
   signInSeededAccount,
   test,
 } from '../support';
 
 const LONG_NAME = 'Maria-Alexandra Vanhanen-Lindqvist von Hertzen';
+const AGENT_AND_SESSIONS_URL = /\/agents\/me$|\/auth\/sessions\?/;
+const REQUEST_STATES = [
+  {
+    stateName: 'loading',
+    interruptRequests: (page) => pauseRequests(page, AGENT_AND_SESSIONS_URL),
+    getIndicator: (page) => page.getByRole('progressbar', { name: 'Loading' }),
+  },
+  {
+    stateName: 'error',
+    interruptRequests: (page) => failRequests(page, AGENT_AND_SESSIONS_URL),
+    getIndicator: (page) => page.getByRole('button', { name: 'Retry' }),
+  },
+  {
+    stateName: 'offline',
+    interruptRequests: goOffline,
+    getIndicator: (page) => page.getByText('Connect to the internet to continue.'),
+  },
+];
 
 test('Profile', async ({ openApp }) => {
   const page = await openApp(await signInSeededAccount('partner'));
@@ -74,10 +94,35 @@ test('Profile while offline, with a long name', async ({ openApp }) => {
   await goOffline(page);
   await openProfile(page);
   await captureScreen(page, 'profile-offline');
+});
 
-  await clickButton(page, 'Security');
-  await expect(page.getByText('No connection')).toBeVisible();
-  await captureScreen(page, 'security-offline');
+for (const { stateName, interruptRequests, getIndicator } of REQUEST_STATES) {
+  test(`Payout account and Security in the ${stateName} state`, async ({ openApp }) => {
+    const page = await openApp(await createApplicant());
+    await expect(page.getByText('Call operations')).toBeVisible();
+    await interruptRequests(page);
+    await openProfile(page, 'Payout account');
+    await expect(getIndicator(page)).toBeVisible();
+    await captureScreen(page, `payout-account-${stateName}`);
+
+    await clickButton(page, 'Back');
+    await clickButton(page, 'Security');
+    await expect(getIndicator(page)).toBeVisible();
+    await captureScreen(page, `security-${stateName}`);
+  });
+}
+
+test('A render error', async ({ openApp }) => {
+  const applicant = await createApplicant();
+  const malformedAgent = { ...applicant.agent, notificationPreferences: null };
+  const page = await openApp(applicant, {
+    beforeLoad: (newPage) =>
+      newPage.route('**/agents/me', (route) => route.fulfill({ json: malformedAgent })),
+  });
+  await openProfile(page);
+  await expect(page.getByRole('button', { name: 'Back to start' })).toBeVisible();
+
+  await captureScreen(page, 'render-error');
 });
 
 test('Public contact details', async ({ openApp }) => {

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import IconTile from '../../../components/IconTile';
-import QueryState from '../../../components/QueryState';
 import Row from '../../../components/Row';
 import RowGroup from '../../../components/RowGroup';
 import Screen from '../../../components/Screen';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 import SectionHeader from '../../../components/SectionHeader';
+import SectionState from '../../../components/SectionState';
 import Skeleton from '../../../components/Skeleton';
 import SkeletonRows from '../../../components/SkeletonRows';
 import Text from '../../../components/Text';
@@ -46,9 +46,13 @@ export default function SecurityScreen({ navigation }) {
         <Text variant="detail" color="secondary" className="-mt-2">
           {t('profile.security.phonesIntroduction')}
         </Text>
-        <QueryState query={sessionsQuery} skeleton={skeleton}>
+        <SectionState
+          query={sessionsQuery}
+          errorTitle={t('profile.security.loadFailed')}
+          skeleton={skeleton}
+        >
           {(sessions) => <SessionList sessions={sessions} />}
-        </QueryState>
+        </SectionState>
       </ScreenScrollView>
     </Screen>
   );
