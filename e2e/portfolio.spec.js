@@ -1,5 +1,5 @@
-import { createPartner, createProperty, expect, test } from './support';
-import { openTab } from './support/propertyScreens';
+import { createPartner, createProperty, expect, failRequests, test } from './support';
+import { NEXT_PAGE_URL, openTab, scrollPortfolioTo } from './support/propertyScreens';
 
 function getCards(page) {
   return page.getByRole('button', { name: '/ month' });
@@ -54,13 +54,29 @@ test('sorting by lowest rent reorders the list', async ({ openApp }) => {
   await expect(getCards(page)).toHaveText([/€700/, /€800/, /€900/]);
 });
 
-test('scrolling loads the pages after the first', async ({ openApp }) => {
-  const propertyFields = Array.from({ length: 42 }, (_, index) => ({ title: `Flat ${index}` }));
-  const page = await openPortfolio(openApp, propertyFields);
-  await getCards(page).first().hover();
+test.describe('pagination', () => {
+  function buildFlats(flatCount) {
+    return Array.from({ length: flatCount }, (_, index) => ({ title: `Flat ${index}` }));
+  }
 
-  await expect(async () => {
-    await page.mouse.wheel(0, 4000);
-    await expect(page.getByText('Flat 0')).toBeInViewport({ timeout: 500 });
-  }).toPass();
+  test('scrolling loads the pages after the first', async ({ openApp }) => {
+    const page = await openPortfolio(openApp, buildFlats(42));
+
+    await scrollPortfolioTo(page, page.getByText('Flat 0'));
+
+    await expect(page.getByLabel('More properties on the way')).toBeHidden();
+  });
+
+  test('Retry loads a page that failed', async ({ openApp }) => {
+    const page = await openPortfolio(openApp, buildFlats(21), {
+      beforeLoad: (newPage) => failRequests(newPage, NEXT_PAGE_URL),
+    });
+    const retryButton = page.getByRole('button', { name: 'Retry' });
+    await scrollPortfolioTo(page, retryButton);
+    await page.unroute(NEXT_PAGE_URL);
+
+    await retryButton.click();
+
+    await expect(page.getByText('Flat 0')).toBeVisible();
+  });
 });

@@ -2,11 +2,13 @@ import {
   captureScreen,
   createPartner,
   expect,
+  failRequests,
   goOffline,
+  pauseRequests,
   signInSeededAccount,
   test,
 } from '../support';
-import { openTab } from '../support/propertyScreens';
+import { NEXT_PAGE_URL, openTab, scrollPortfolioTo } from '../support/propertyScreens';
 
 const PORTFOLIO_URL = /\/properties\?/;
 
@@ -72,7 +74,7 @@ test('Portfolio of a city without properties', async ({ openApp }) => {
 
 test('Portfolio while loading', async ({ openApp }) => {
   const page = await openPortfolio(openApp, {
-    beforeLoad: (newPage) => newPage.route(PORTFOLIO_URL, () => {}),
+    beforeLoad: (newPage) => pauseRequests(newPage, PORTFOLIO_URL),
   });
 
   await captureScreen(page, 'portfolio-loading');
@@ -80,10 +82,19 @@ test('Portfolio while loading', async ({ openApp }) => {
 
 test('Portfolio after a failed request', async ({ openApp }) => {
   const page = await openPortfolio(openApp, {
-    beforeLoad: (newPage) =>
-      newPage.route(PORTFOLIO_URL, (route) => route.fulfill({ status: 500 })),
+    beforeLoad: (newPage) => failRequests(newPage, PORTFOLIO_URL),
   });
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 
   await captureScreen(page, 'portfolio-error');
+});
+
+test('Portfolio after a failed next page', async ({ openApp }) => {
+  const page = await openPortfolio(openApp, {
+    beforeLoad: (newPage) => failRequests(newPage, NEXT_PAGE_URL),
+  });
+  await scrollPortfolioTo(page, page.getByRole('button', { name: 'Retry' }));
+  await page.mouse.wheel(0, 400);
+
+  await captureScreen(page, 'portfolio-next-page-error');
 });

@@ -1,13 +1,16 @@
 import {
   captureScreen,
+  clickButton,
   confirmLease,
   createPartner,
   createProperty,
   createVisit,
   expect,
+  failRequests,
   goOffline,
   goOnline,
   operations,
+  pauseRequests,
   reserveProperty,
   signInSeededAccount,
   test,
@@ -38,6 +41,12 @@ function scrollToHeading(page, name) {
 
 async function waitForMap(page) {
   await expect(page.getByLabel('Loading the map')).toHaveCount(0, { timeout: 60_000 });
+}
+
+async function createReservation(propertyFields) {
+  const partner = await createPartner();
+  const property = await createProperty(partner, { ...MAPPED_LOCATION, ...propertyFields });
+  return { partner, property, assignment: await reserveProperty(partner, property) };
 }
 
 test('Property Detail of an available property', async ({ openApp }) => {
@@ -93,8 +102,11 @@ test('My Properties and a property with visits', async ({ openApp }) => {
   await waitForMap(page);
   await captureScreen(page, 'property-own');
 
-  await scrollToHeading(page, 'Upcoming visits');
-  await captureScreen(page, 'property-visits');
+  await scrollToHeading(page, 'Overview');
+  await captureScreen(page, 'property-own-overview');
+
+  await scrollToHeading(page, 'Visit history');
+  await captureScreen(page, 'property-visit-history');
 });
 
 test('My Properties with a lease, a withdrawal and a later visit', async ({ openApp }) => {
@@ -119,11 +131,74 @@ test('My Properties with a lease, a withdrawal and a later visit', async ({ open
 
   await openProperty(page, 'My Properties', 'upcoming visit');
   await waitForMap(page);
-  await scrollToHeading(page, 'Location');
+  await scrollToHeading(page, 'About this home');
   await captureScreen(page, 'property-outside-map');
 
   await page.getByRole('button', { name: 'Access Code', exact: true }).click();
   await captureScreen(page, 'property-code-too-early');
+});
+
+for (const [name, propertyFields] of Object.entries({
+  'no-visit': {},
+  'no-lock': { lockId: null, lockName: null },
+})) {
+  test(`The ${name} sheet of Access Code`, async ({ openApp }) => {
+    const { partner, property } = await createReservation(propertyFields);
+    const page = await openApp(partner);
+    await openProperty(page, 'My Properties', property.addressLine);
+    await clickButton(page, 'Access Code');
+    await expect(page.getByRole('dialog')).toBeVisible();
+
+    await captureScreen(page, `property-code-${name}`);
+  });
+}
+
+test('Property Detail after a withdrawal, with a map error', async ({ openApp }) => {
+  const { partner, property, assignment } = await createReservation();
+  await operations.patch(`/operations/assignments/${assignment.id}`, { state: 'ended' });
+  const page = await openApp(partner);
+  await failRequests(page, /\.pmtiles/);
+  await openProperty(page, 'My Properties', property.addressLine);
+  await waitForMap(page);
+  await expect(page.getByText("We couldn't show the map.")).toBeVisible();
+  await captureScreen(page, 'property-ended');
+
+  await scrollToHeading(page, 'About this home');
+  await captureScreen(page, 'property-map-error');
+});
+
+test('Property Detail from a notification, while loading and not found', async ({ openApp }) => {
+  const { partner, property, assignment } = await createReservation();
+  await operations.patch(`/operations/assignments/${assignment.id}`, { state: 'marketing' });
+  const page = await openApp(partner, {
+    beforeLoad: (newPage) => pauseRequests(newPage, ASSIGNMENTS_URL),
+  });
+  const { promise: released, resolve: releaseResponse } = Promise.withResolvers();
+  await page.route(`**/properties/${property.id}`, async (route) => {
+    await released;
+    await route.fulfill({ status: 404, json: { code: 'not_found' } });
+  });
+  await clickButton(page, 'Your listing is live');
+  await expect(page.getByRole('heading', { name: 'Property', exact: true })).toBeVisible();
+  await captureScreen(page, 'property-loading');
+
+  releaseResponse();
+  await expect(page.getByText("We couldn't find this property")).toBeVisible();
+  await captureScreen(page, 'property-not-found');
+});
+
+test('My Properties and Property Detail when visits fail to load', async ({ openApp }) => {
+  const { partner, property } = await createReservation();
+  const page = await openApp(partner, {
+    beforeLoad: (newPage) => failRequests(newPage, /\/visits\?/),
+  });
+  await openTab(page, 'My Properties');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'my-properties-visits-error');
+
+  await openProperty(page, 'My Properties', property.addressLine);
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'property-visits-error');
 });
 
 test('My Properties of a new partner', async ({ openApp }) => {
@@ -136,7 +211,7 @@ test('My Properties of a new partner', async ({ openApp }) => {
 
 test('My Properties while loading', async ({ openApp }) => {
   const page = await openApp(await signInSeededAccount('partner'), {
-    beforeLoad: (newPage) => newPage.route(ASSIGNMENTS_URL, () => {}),
+    beforeLoad: (newPage) => pauseRequests(newPage, ASSIGNMENTS_URL),
   });
   await openTab(page, 'My Properties');
 
@@ -145,8 +220,7 @@ test('My Properties while loading', async ({ openApp }) => {
 
 test('My Properties after a failed request', async ({ openApp }) => {
   const page = await openApp(await signInSeededAccount('partner'), {
-    beforeLoad: (newPage) =>
-      newPage.route(ASSIGNMENTS_URL, (route) => route.fulfill({ status: 500 })),
+    beforeLoad: (newPage) => failRequests(newPage, ASSIGNMENTS_URL),
   });
   await openTab(page, 'My Properties');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();

@@ -5,6 +5,8 @@ import { createProperty, reserveProperty } from './records';
 /** Coordinates inside the bundled tile archive. */
 export const MAPPED_LOCATION = { lat: 60.167, lng: 24.9462 };
 
+export const NEXT_PAGE_URL = /\/properties\?.*cursor=/;
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
@@ -14,6 +16,15 @@ export async function openProperty(page, tabName, text) {
   await openTab(page, tabName);
   await page.getByRole('button', { name: text }).first().click();
   await expect(page.getByRole('button', { name: 'Copy address' })).toBeVisible();
+}
+
+/** Scrolls the Portfolio down until `locator` is in view. The list mounts only nearby cards. */
+export async function scrollPortfolioTo(page, locator) {
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    await expect(locator).toBeInViewport({ timeout: 500 });
+  }).toPass();
 }
 
 export async function openReserveSheet(page, property) {

@@ -3,12 +3,14 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import i18n from '../../config/i18n';
 import { formatDate, formatTime } from '../../utils/dateFormat';
 import { formatPrice } from '../../utils/numberFormat';
+import { hasStarted } from '../visits/visitRules';
 
-function describeNextVisit({ start }, now) {
+function describeNextVisit(visit, now) {
+  const { start } = visit;
   const time = formatTime(start);
   const dayOffset = differenceInCalendarDays(start, now);
 
-  if (new Date(start) <= now) return i18n.t('assignments.row.visitInProgress');
+  if (hasStarted(visit, now)) return i18n.t('assignments.row.visitInProgress');
   if (dayOffset === 0) return i18n.t('assignments.row.nextVisitToday', { time });
   if (dayOffset === 1) return i18n.t('assignments.row.nextVisitTomorrow', { time });
   return i18n.t('assignments.row.nextVisitOn', {

@@ -47,84 +47,36 @@ function findElement(predicate) {
   });
 }
 
-describe('Portfolio', () => {
-  test('a malformed rent gets a field error', async () => {
-    const user = await openScreen('Portfolio');
-    await pressButton(user, 'Rent');
-
-    await user.paste(await screen.findByLabelText('Minimum'), '1,2,3');
-    await pressButton(user, 'Show properties');
-
-    expect(await screen.findByText('Enter an amount like 1200 or 850.50.')).toBeOnTheScreen();
-  });
-
-  test('Clear filters restores the list after nothing matched', async () => {
-    const user = await openScreen('Portfolio');
-    await pressButton(user, 'Rent');
-    await user.paste(await screen.findByLabelText('Maximum'), '10');
-    await pressButton(user, 'Show 0 properties');
-    await screen.findByText('Nothing matches your filters');
-
-    await pressButton(user, 'Clear filters');
-
-    expect(await screen.findByText('3 available in Helsinki')).toBeOnTheScreen();
-  });
-
-  test('a card opens Property Detail without waiting for the server', async () => {
-    fakeApi.pauseRequests('GET /properties/:id');
-    const user = await openScreen('Portfolio');
-
-    await pressButton(user, /Bright two-room flat/);
-
-    expect(await screen.findByText('Visits on weekdays after 09:00.')).toBeOnTheScreen();
-  });
-});
-
-describe('Reserve', () => {
-  async function openConfirmation() {
-    const user = await openScreen('Portfolio');
-    await screen.findByText('You hold 2 of 30');
-    await pressButton(user, /Bright two-room flat/);
-    await pressButton(user, 'Reserve exclusively');
-    return user;
+describe('visits', () => {
+  function failVisitRequests() {
+    fakeApi.forceReplies('GET /visits', buildErrorReply(422, 'validation_failed'));
   }
 
-  test("the detail becomes the partner's own before any refetch", async () => {
-    const user = await openConfirmation();
-    fakeApi.pauseRequests('GET /assignments');
-    fakeApi.pauseRequests('GET /properties/:id');
+  test("come before the earnings estimate on the partner's own property", async () => {
+    await openDetail(fakeApi.state.assignments[0].property);
+    await screen.findByText('Upcoming visits');
 
-    await pressButton(user, 'Confirm reservation');
+    const [firstText, secondText] = screen.getAllByText(/Upcoming visits|You would earn/);
 
-    expect(await screen.findByText('Reserved for you')).toBeOnTheScreen();
+    expect(firstText).toHaveTextContent('Upcoming visits');
+    expect(secondText).toHaveTextContent(/You would earn/);
   });
 
-  test('a reservation whose response is lost still shows as reserved', async () => {
-    const user = await openConfirmation();
-    fakeApi.loseNextResponse('POST /assignments');
+  test('that fail to load are reported on Property Detail', async () => {
+    failVisitRequests();
 
-    await pressButton(user, 'Confirm reservation');
+    await openDetail(fakeApi.state.assignments[0].property);
 
-    expect(await screen.findByText('Reserved for you')).toBeOnTheScreen();
+    expect(await screen.findByText("We couldn't load your visits")).toBeOnTheScreen();
   });
 
-  test('property_taken shows "Already taken"', async () => {
-    const user = await openConfirmation();
-    fakeApi.pauseRequests('GET /properties/:id');
-    fakeApi.forceNextReply('POST /assignments', buildErrorReply(409, 'property_taken'));
+  test('that fail to load are reported on My Properties', async () => {
+    failVisitRequests();
 
-    await pressButton(user, 'Confirm reservation');
+    await openScreen('MyProperties');
 
-    expect(await screen.findByText('Already taken')).toBeOnTheScreen();
-  });
-
-  test('a server failure shows its reason in the confirmation', async () => {
-    const user = await openConfirmation();
-    fakeApi.forceNextReply('POST /assignments', buildErrorReply(503, 'database_unavailable'));
-
-    await pressButton(user, 'Confirm reservation');
-
-    expect(await screen.findByText(/Doorfolio is unavailable right now/)).toBeOnTheScreen();
+    await screen.findByText('2 of 30 properties');
+    expect(await screen.findByText("We couldn't load your visits")).toBeOnTheScreen();
   });
 });
 
@@ -162,6 +114,16 @@ describe('the Access Code button', () => {
       name: 'VisitForm',
       params: { propertyId: property.id },
     });
+  });
+
+  test('offers to call operations when the property has no lock', async () => {
+    const { property } = fakeApi.state.assignments[0];
+    property.lockId = null;
+    const user = await openDetail(property);
+
+    await pressButton(user, 'Access Code');
+
+    expect(await screen.findByRole('button', { name: 'Call operations' })).toBeOnTheScreen();
   });
 
   test('is absent for a leased property', async () => {

@@ -30,7 +30,7 @@ export default function PropertyPlaceholder({ propertyQuery }) {
             icon="home-search-outline"
             tone="neutral"
             title={t('properties.detail.notFound')}
-            message={t('errors.not_found')}
+            message={t('properties.detail.notFoundMessage')}
             action={{ label: t('properties.detail.goBack'), onPress: () => navigation.goBack() }}
           />
         )}

@@ -22,7 +22,7 @@ export default function MyPropertiesScreen({ navigation }) {
       return (
         <AssignmentList
           assignments={assignments}
-          visits={visitsQuery.data ?? []}
+          visitsQuery={visitsQuery}
           onRefresh={refetchAll}
         />
       );

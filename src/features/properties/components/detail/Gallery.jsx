@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, useWindowDimensions, View } from 'react-native';
 
 import Photo from '../../../../components/Photo';
-import Pill from '../../../../components/Pill';
 import { usePhotoViewer } from '../../hooks/usePhotoViewer';
 import FullScreenPhotos from './FullScreenPhotos';
 import PhotoCounter from './PhotoCounter';
@@ -46,15 +45,12 @@ export default function Gallery({ images, height }) {
         onScroll={({ nativeEvent }) =>
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
-        ListEmptyComponent={<Photo className="pt-20" style={{ width, height }} />}
       />
-      <View className="absolute bottom-3 right-4" style={{ pointerEvents: 'none' }}>
-        {images.length === 0 ? (
-          <Pill label={t('properties.detail.noPhotos')} />
-        ) : (
+      {images.length > 1 && (
+        <View className="absolute bottom-3 right-4" style={{ pointerEvents: 'none' }}>
           <PhotoCounter index={clamp(pageIndex, 0, images.length - 1)} count={images.length} />
-        )}
-      </View>
+        </View>
+      )}
       {viewer && <FullScreenPhotos {...viewer} onClose={closeViewer} />}
     </View>
   );

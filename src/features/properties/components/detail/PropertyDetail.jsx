@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import Card from '../../../../components/Card';
 import SectionHeader from '../../../../components/SectionHeader';
-import { findLatestAssignment } from '../../../assignments/assignmentRules';
+import { findLatestAssignment, isVisitableAssignment } from '../../../assignments/assignmentRules';
 import { useAssignments } from '../../../assignments/hooks/useAssignments';
 import { useVisits } from '../../../visits/hooks/useVisits';
 import { getPropertyState } from '../../propertyState';
@@ -15,7 +15,8 @@ import PropertyDescription from './PropertyDescription';
 import PropertyFacts from './PropertyFacts';
 import PropertyFooter from './PropertyFooter';
 import PropertyHeading from './PropertyHeading';
-import PropertyVisits from './PropertyVisits';
+import UpcomingVisits from './UpcomingVisits';
+import VisitHistory from './VisitHistory';
 
 const STATES_BEFORE_LEASE = ['available', 'reserved', 'marketing'];
 
@@ -27,6 +28,8 @@ export default function PropertyDetail({ propertyQuery }) {
   const property = propertyQuery.data;
   const assignment = findLatestAssignment(assignmentsQuery.data ?? [], property.id);
   const state = getPropertyState(property, assignment);
+  // An ended assignment no longer describes a property that has been published again.
+  const isAssignmentShown = assignment?.state === state;
 
   function refetchAll() {
     return Promise.all([
@@ -45,15 +48,15 @@ export default function PropertyDetail({ propertyQuery }) {
       footer={<PropertyFooter property={property} state={state} />}
     >
       <PropertyHeading property={property} state={state} />
-      <PropertyFacts property={property} />
-      {STATES_BEFORE_LEASE.includes(state) && <EarningsEstimate property={property} />}
-      {assignment?.state === state && (
+      {isAssignmentShown && isVisitableAssignment(assignment) && (
         <>
-          <AssignmentCard assignment={assignment} />
-          <PropertyVisits assignment={assignment} />
-          <SectionHeader title={t('properties.detail.location')} />
+          <UpcomingVisits propertyId={property.id} />
+          <SectionHeader title={t('properties.detail.overview')} />
         </>
       )}
+      <PropertyFacts property={property} />
+      {isAssignmentShown && <AssignmentCard assignment={assignment} />}
+      {STATES_BEFORE_LEASE.includes(state) && <EarningsEstimate property={property} />}
       <Card className="min-h-40">
         <PropertyMap
           property={property}
@@ -61,6 +64,7 @@ export default function PropertyDetail({ propertyQuery }) {
         />
       </Card>
       <PropertyDescription property={property} />
+      {isAssignmentShown && <VisitHistory propertyId={property.id} />}
     </GalleryLayout>
   );
 }

@@ -7,7 +7,8 @@ import Button from '../../../../components/Button';
 import ScreenFooter from '../../../../components/ScreenFooter';
 import { useNow } from '../../../../hooks/useNow';
 import { useVisits } from '../../../visits/hooks/useVisits';
-import { isAccessWindowOpen, isUpcoming } from '../../../visits/visitRules';
+import { isAccessWindowOpen } from '../../../visits/visitRules';
+import { getUpcomingVisits } from '../../propertyVisits';
 import AccessUnavailableSheet from './AccessUnavailableSheet';
 
 export default function VisitFooter({ property }) {
@@ -17,9 +18,7 @@ export default function VisitFooter({ property }) {
   const { data: visits } = useVisits();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const nextVisit = visits?.find(
-    (visit) => visit.propertyId === property.id && isUpcoming(visit, now),
-  );
+  const [nextVisit] = getUpcomingVisits(visits ?? [], property.id, now);
   const isCodeAvailable =
     Boolean(property.lockId && nextVisit) && isAccessWindowOpen(nextVisit, now);
 

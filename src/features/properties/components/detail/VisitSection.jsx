@@ -6,7 +6,7 @@ import RowGroup from '../../../../components/RowGroup';
 import SectionHeader from '../../../../components/SectionHeader';
 import VisitRow from '../../../visits/components/VisitRow';
 
-const COLLAPSED_ROW_COUNT = 4;
+const COLLAPSED_ROW_COUNT = 3;
 
 export default function VisitSection({ title, visits }) {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import SectionHeader from '../../../../components/SectionHeader';
+import SectionState from '../../../../components/SectionState';
 import { useNow } from '../../../../hooks/useNow';
 import { useRefreshControl } from '../../../../hooks/useRefreshControl';
 import { groupAssignments } from '../../assignmentGroups';
@@ -27,7 +28,7 @@ function createListItems({ name, entries }) {
   return [{ type: 'header', key: name, groupName: name, rowCount: entries.length }, ...rowItems];
 }
 
-export default function AssignmentList({ assignments, visits, onRefresh }) {
+export default function AssignmentList({ assignments, visitsQuery, onRefresh }) {
   const { t } = useTranslation();
   const now = useNow();
   const refreshControl = useRefreshControl(onRefresh);
@@ -55,14 +56,24 @@ export default function AssignmentList({ assignments, visits, onRefresh }) {
     );
   }
 
+  // Without visits the Visiting group is missing, so their failure is shown too.
+  const header = (
+    <View className="gap-3">
+      <QuotaCard />
+      <SectionState query={visitsQuery} errorTitle={t('properties.visits.loadFailed')}>
+        {() => null}
+      </SectionState>
+    </View>
+  );
+
   return (
     <FlashList
       ref={listRef}
-      data={groupAssignments(assignments, visits, now).flatMap(createListItems)}
+      data={groupAssignments(assignments, visitsQuery.data ?? [], now).flatMap(createListItems)}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       renderItem={renderItem}
-      ListHeaderComponent={QuotaCard}
+      ListHeaderComponent={header}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       refreshControl={refreshControl}
       contentContainerClassName="px-4 pb-10 pt-4"

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import EmptyState from '../../../../components/EmptyState';
+import { useAgent } from '../../../../hooks/useAgent';
 
 export default function PortfolioEmptyState({ onClearFilters, onRefresh, isRefreshing }) {
   const { t } = useTranslation();
+  const { data: agent } = useAgent();
 
   if (onClearFilters) {
     return (
@@ -20,7 +22,7 @@ export default function PortfolioEmptyState({ onClearFilters, onRefresh, isRefre
     <EmptyState
       icon="home-search-outline"
       title={t('properties.portfolio.emptyTitle')}
-      message={t('properties.portfolio.emptyMessage')}
+      message={t('properties.portfolio.emptyMessage', { city: agent.city })}
       action={{
         label: t('properties.portfolio.checkAgain'),
         icon: 'refresh',
