@@ -8,6 +8,10 @@ import { WebView } from 'react-native-webview';
 import App from './App';
 import { getConfiguredApiUrl } from './src/config/apiUrl';
 import * as files from './src/services/deviceFiles';
+import { watchUnhandledRejections } from './src/services/uncaughtErrors';
+
+// Hermes has one rejection tracker. In development React Native uses it to show the error.
+if (!__DEV__) watchUnhandledRejections(globalThis.HermesInternal);
 
 const apiUrl = getConfiguredApiUrl();
 

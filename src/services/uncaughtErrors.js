@@ -11,3 +11,11 @@ export function watchUncaughtErrors() {
   });
   return () => ErrorUtils.setGlobalHandler(defaultHandler);
 }
+
+/** Reports unhandled promise rejections. `hermes` is the engine's HermesInternal global. */
+export function watchUnhandledRejections(hermes) {
+  hermes.enablePromiseRejectionTracker({
+    allRejections: true,
+    onUnhandled: (rejectionId, reason) => reportError('unhandled_rejection', reason),
+  });
+}
