@@ -7,11 +7,30 @@ import { storageKeys } from './storageKeys';
 // A stored cache of another format version is discarded and fetched again.
 const CACHE_FORMAT_VERSION = '1';
 
+const SUCCESS_STATE = {
+  status: 'success',
+  error: null,
+  errorUpdateCount: 0,
+  errorUpdatedAt: 0,
+  fetchFailureCount: 0,
+  fetchFailureReason: null,
+};
+
+// A failure ends with the process, and JSON would restore its error as a plain object.
+function serializeWithoutErrors({ clientState, ...metadata }) {
+  const queries = clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, ...SUCCESS_STATE },
+  }));
+  return JSON.stringify({ ...metadata, clientState: { ...clientState, queries } });
+}
+
 export function createPersistOptions(accountId, storage = AsyncStorage) {
   return {
     persister: createAsyncStoragePersister({
       storage: accountId ? storage : null,
       key: storageKeys.queryCache(accountId),
+      serialize: serializeWithoutErrors,
     }),
     buster: CACHE_FORMAT_VERSION,
     maxAge: Infinity,

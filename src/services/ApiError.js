@@ -1,4 +1,4 @@
-/** A failed API request. It holds no request data, so it is safe to log and to persist. */
+/** A failed API request. It holds no request data, so it is safe to log. */
 export default class ApiError extends Error {
   /**
    * @param {number | null} status The HTTP status, or null when no response arrived.
