@@ -36,8 +36,8 @@ export default function Alerts({ visits, now }) {
   const { data: agent } = useAgent();
   const { urgent } = groupUnreadNotifications(useNotifications().data?.notifications ?? []);
   const visitsWithoutOutcome = visits.filter((visit) => needsOutcome(visit, now));
-  if (urgent.length === 0 && visitsWithoutOutcome.length === 0 && agent.hasPayoutAccount)
-    return null;
+  const hasAlerts = urgent.length > 0 || visitsWithoutOutcome.length > 0 || !agent.hasPayoutAccount;
+  if (!hasAlerts) return null;
 
   return (
     <RowGroup>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Card from '../../../components/Card';
+import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
 import Skeleton from '../../../components/Skeleton';
 import SkeletonBlock from '../../../components/SkeletonBlock';
@@ -49,26 +50,32 @@ export default function StatTile({
   query,
   icon,
   tone,
-  hasIcon,
   label,
   values,
-  className,
+  isFullWidth,
+  halfWidthClassName,
   onPress,
 }) {
+  const caption = (
+    <Text variant="caption" color="secondary">
+      {label}
+    </Text>
+  );
+
   return (
     <Card
-      className={`${hasIcon ? 'gap-2 p-3.5' : 'gap-0.5 px-2.5 py-3'} ${className}`}
+      className={isFullWidth ? 'px-4 py-3' : `gap-2 p-3.5 ${halfWidthClassName}`}
       onPress={query.isLoadingError ? () => query.refetch() : onPress}
     >
-      <View className="flex-row items-center gap-2">
-        {hasIcon && <IconTile icon={icon} tone={tone} />}
-        <View className="shrink">
+      <View className={`flex-row items-center ${isFullWidth ? 'gap-3' : 'gap-2'}`}>
+        <IconTile icon={icon} tone={tone} />
+        <View className={isFullWidth ? 'flex-1' : 'shrink'}>
           <StatValues query={query} values={values} />
+          {isFullWidth && caption}
         </View>
+        {isFullWidth && <Icon name="chevron-right" color="tertiary" />}
       </View>
-      <Text variant="caption" color="secondary">
-        {label}
-      </Text>
+      {!isFullWidth && caption}
     </Card>
   );
 }

@@ -24,11 +24,11 @@ export default function Stats({ now }) {
   const projections = (summary?.currencies ?? []).map(({ projected, currency }) =>
     formatAmount(projected, currency),
   );
-  const isStacked = projections.some((text) => text.length > MAX_HALF_WIDTH_AMOUNT_LENGTH);
-  const hasIcon = isStacked || !isNarrow;
+  const isStacked =
+    isNarrow || projections.some((text) => text.length > MAX_HALF_WIDTH_AMOUNT_LENGTH);
 
   return (
-    <View className={`${hasIcon ? 'gap-3' : 'gap-2'} ${isStacked ? 'flex-col' : 'flex-row'}`}>
+    <View className={`gap-3 ${isStacked ? 'flex-col' : 'flex-row'}`}>
       <StatTile
         query={assignmentsQuery}
         icon="office-building-outline"
@@ -36,8 +36,8 @@ export default function Stats({ now }) {
         label={t('home.stats.activeProperties', { count: activeCount })}
         values={[String(activeCount)]}
         onPress={() => navigation.navigate('MyProperties')}
-        hasIcon={hasIcon}
-        className={isStacked ? '' : 'flex-1'}
+        isFullWidth={isStacked}
+        halfWidthClassName="flex-1"
       />
       <StatTile
         query={summaryQuery}
@@ -46,8 +46,8 @@ export default function Stats({ now }) {
         label={summary ? formatProjectionLabel(summary, now) : t('home.stats.projection')}
         values={projections.length > 0 ? projections : [t('home.stats.noProjection')]}
         onPress={() => navigation.navigate('Earnings', { period: undefined })}
-        hasIcon={hasIcon}
-        className={isStacked ? '' : 'min-w-[48%] max-w-[58%]'}
+        isFullWidth={isStacked}
+        halfWidthClassName="min-w-[48%] max-w-[58%]"
       />
     </View>
   );
