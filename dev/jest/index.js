@@ -3,7 +3,14 @@ export { goToBackground, goToForeground, spendMinutesInBackground } from './appS
 export { sendEvent, waitForSocketCount } from './events';
 export { notificationCenter, tapNotification } from './notifications';
 export { secureStoreItems } from './secureStore';
-export { fillFields, findTab, pressButton, readAsyncStorage, submitSignIn } from './steps';
+export {
+  fillFields,
+  findTab,
+  pressButton,
+  readAsyncStorage,
+  submitSignIn,
+  waitUntilStored,
+} from './steps';
 export {
   addAssignment,
   addNotification,

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 export async function pressButton(user, name) {
@@ -28,4 +28,9 @@ export async function submitSignIn(user, { email, password }) {
 export async function readAsyncStorage() {
   const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   return entries.join('\n');
+}
+
+/** Waits until AsyncStorage contains `text`. The app throttles writes of its offline cache. */
+export function waitUntilStored(text) {
+  return waitFor(async () => expect(await readAsyncStorage()).toContain(text));
 }

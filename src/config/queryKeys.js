@@ -16,6 +16,7 @@ export const partnerKeys = {
   notifications: () => ['partner', 'notifications'],
 
   payouts: () => ['partner', 'payouts'],
+  payoutMonths: () => ['partner', 'payouts', 'month'],
   payoutMonth: (period) => ['partner', 'payouts', 'month', period],
   payoutSummary: () => ['partner', 'payouts', 'summary'],
 

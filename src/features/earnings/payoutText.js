@@ -23,10 +23,12 @@ export function formatCalculation({ rate, baseRent, currency }) {
   });
 }
 
-/** Formats the non-zero parts of `total`: "€440.00 approved · €747.50 pending". */
+/** Formats the non-zero parts of `total`: "€440.00 approved · €747.50 pending", or "All paid". */
 export function formatStatusSplit(total) {
-  return Object.keys(STATUS_TONES)
-    .filter((status) => total[status] > 0)
+  const statuses = Object.keys(STATUS_TONES).filter((status) => total[status] > 0);
+  if (statuses.length === 1) return i18n.t(`earnings.month.all.${statuses[0]}`);
+
+  return statuses
     .map((status) =>
       i18n.t(`earnings.month.${status}`, { amount: formatAmount(total[status], total.currency) }),
     )

@@ -5,7 +5,7 @@ import { parseISO } from 'date-fns/parseISO';
 import min from 'lodash/min';
 import rangeRight from 'lodash/rangeRight';
 
-export function getPeriod(date) {
+function getPeriod(date) {
   return lightFormat(date, 'yyyy-MM');
 }
 
@@ -15,6 +15,11 @@ export function getPeriodYear(period) {
 
 export function shiftPeriod(period, monthCount) {
   return getPeriod(addMonths(parseISO(period), monthCount));
+}
+
+/** Returns false while `summary` is undefined, and for a partner without payout lines. */
+export function hasEarnings(summary) {
+  return Boolean(summary?.firstPeriod);
 }
 
 /** Returns the earliest period that can be selected: the first with a line or with a chart bar. */

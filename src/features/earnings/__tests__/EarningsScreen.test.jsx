@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
@@ -7,7 +7,10 @@ import {
   fakeApi,
   goOffline,
   navigateTo,
+  readAsyncStorage,
   renderApp,
+  restartApp,
+  waitUntilStored,
 } from '../../../../dev/jest';
 
 const MAY_LINE = { dueDate: '2027-05-15', status: 'paid', paidAt: '2027-05-28T09:00:00Z' };
@@ -32,13 +35,13 @@ test('a chart bar selects its month', async () => {
 
   await user.press(await screen.findByRole('button', { name: 'May 2027, €25.00' }));
 
-  expect(await screen.findByLabelText('Month total €25.00: €25.00 paid')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Month total €25.00: All paid')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'May 2027, €25.00' })).toBeSelected();
 });
 
 test("a loading month shows none of another month's figures", async () => {
   const user = await renderEarnings();
-  await screen.findByLabelText(/Month total/);
+  await screen.findByText('Signing bonus');
   fakeApi.pauseRequests('GET /payout-lines');
 
   await user.press(screen.getByRole('button', { name: 'Previous month' }));
@@ -67,13 +70,56 @@ test('the chart shows only the selected currency', async () => {
   expect(screen.queryByLabelText(/2027, €/)).not.toBeOnTheScreen();
 });
 
-test('a month that fails to load shows no total', async () => {
+test('a month that fails to load shows the total of its chart bar', async () => {
   fakeApi.forceReplies('GET /payout-lines', buildErrorReply(422, 'validation_failed'));
 
   await renderEarnings();
 
-  expect(await screen.findByText("We couldn't load this month")).toBeOnTheScreen();
-  expect(screen.getByText('Total unavailable')).toBeOnTheScreen();
+  expect(await screen.findByText("We couldn't load these payouts")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Month total €275.00')).toBeOnTheScreen();
+});
+
+test('a month before the chart that fails to load is not shown as zero', async () => {
+  addPayoutLine(fakeApi.state, { dueDate: '2025-01-15' });
+  fakeApi.forceReplies('GET /payout-lines', buildErrorReply(422, 'validation_failed'));
+
+  await renderEarnings('partner', { period: '2025-01' });
+
+  expect(await screen.findByText('Total unavailable')).toBeOnTheScreen();
+});
+
+test('the current month opens offline after a cold start, without an earlier visit to Earnings', async () => {
+  await renderApp('partner');
+  await waitUntilStored('"baseRent"');
+  await goOffline();
+  await restartApp();
+
+  await navigateTo('Earnings');
+
+  expect(await screen.findByText('Signing bonus')).toBeOnTheScreen();
+});
+
+test('cached lines that a newer total contradicts are marked as out of date', async () => {
+  await renderApp('partner');
+  await waitUntilStored('"baseRent"');
+  fakeApi.forceReplies('GET /payout-lines', buildErrorReply(422, 'validation_failed'));
+  addPayoutLine(fakeApi.state, {});
+  await restartApp();
+
+  await navigateTo('Earnings');
+
+  expect(await screen.findByText('This list is out of date')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Month total €300.00')).toBeOnTheScreen();
+});
+
+test('a cold start evicts a month that precedes the chart', async () => {
+  addPayoutLine(fakeApi.state, { dueDate: '2025-01-15' });
+  await renderEarnings('partner', { period: '2025-01' });
+  await waitUntilStored('2025-01-15');
+
+  await restartApp();
+
+  await waitFor(async () => expect(await readAsyncStorage()).not.toContain('2025-01-15'));
 });
 
 test("a paid line's sheet shows its payment date", async () => {

@@ -4,32 +4,40 @@ import { useTranslation } from 'react-i18next';
 
 import Card from '../../../components/Card';
 import LinkButton from '../../../components/LinkButton';
+import Notice from '../../../components/Notice';
 import ScreenScrollView from '../../../components/ScreenScrollView';
 import SectionHeader from '../../../components/SectionHeader';
 import SectionState from '../../../components/SectionState';
 import Skeleton from '../../../components/Skeleton';
 import SkeletonRows from '../../../components/SkeletonRows';
+import Text from '../../../components/Text';
 import { formatDate } from '../../../utils/dateFormat';
-import { usePayoutMonth } from '../hooks/usePayoutMonth';
+import { findChartTotals, hasUpcomingLines, isMonthOutdated } from '../totalRules';
 import EarningsHistory from './EarningsHistory';
 import MonthNavigator from './MonthNavigator';
 import MonthTotals from './MonthTotals';
 import PayoutList from './PayoutList';
 
-export default function EarningsOverview({ summary, period, onSelectPeriod, onRefresh }) {
+export default function EarningsOverview({ summaryQuery, monthQuery, period, onSelectPeriod }) {
   const { t } = useTranslation();
-  const monthQuery = usePayoutMonth(period);
   const scrollViewRef = useRef(null);
   useScrollToTop(scrollViewRef);
+
+  const summary = summaryQuery.data;
+  const isCurrentPeriod = period === summary.currentPeriod;
+  const currentMonthName = formatDate(summary.currentPeriod, 'month');
+  const isOutdated = isMonthOutdated({ summaryQuery, monthQuery, period });
+  const totals =
+    monthQuery.data && !isOutdated ? monthQuery.data.totals : findChartTotals(summary, period);
 
   return (
     <ScreenScrollView
       ref={scrollViewRef}
-      onRefresh={() => Promise.all([onRefresh(), monthQuery.refetch()])}
+      onRefresh={() => Promise.all([summaryQuery.refetch(), monthQuery.refetch()])}
     >
       <Card>
         <MonthNavigator summary={summary} period={period} onSelectPeriod={onSelectPeriod} />
-        <MonthTotals query={monthQuery} />
+        <MonthTotals totals={totals} isLoading={monthQuery.isLoading} />
         {summary.currencies.length > 0 && (
           <EarningsHistory summary={summary} period={period} onSelectPeriod={onSelectPeriod} />
         )}
@@ -37,16 +45,21 @@ export default function EarningsOverview({ summary, period, onSelectPeriod, onRe
       <SectionHeader
         title={t('earnings.month.payouts')}
         trailing={
-          period !== summary.currentPeriod && (
+          !isCurrentPeriod && (
             <LinkButton
-              label={t('earnings.month.showCurrent', {
-                month: formatDate(summary.currentPeriod, 'month'),
-              })}
+              label={t('earnings.month.showCurrent', { month: currentMonthName })}
               onPress={() => onSelectPeriod(summary.currentPeriod)}
             />
           )
         }
       />
+      {isOutdated && !monthQuery.isFetching && (
+        <Notice
+          tone="warning"
+          title={t('earnings.month.outdatedTitle')}
+          message={t('earnings.month.outdatedMessage')}
+        />
+      )}
       <SectionState
         query={monthQuery}
         errorTitle={t('earnings.month.loadFailed')}
@@ -58,6 +71,11 @@ export default function EarningsOverview({ summary, period, onSelectPeriod, onRe
       >
         {({ lines }) => <PayoutList key={period} period={period} lines={lines} />}
       </SectionState>
+      {isCurrentPeriod && hasUpcomingLines(summary) && (
+        <Text variant="caption" color="secondary" className="px-4 text-center">
+          {t('earnings.month.upcomingLines', { month: currentMonthName })}
+        </Text>
+      )}
     </ScreenScrollView>
   );
 }

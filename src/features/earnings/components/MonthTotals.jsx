@@ -12,26 +12,26 @@ function CurrencyTotal({ total }) {
   const { t } = useTranslation();
   const amount = formatAmount(total.amount, total.currency);
   const split = formatStatusSplit(total);
+  const labelKey = split ? 'earnings.month.totalWithSplit' : 'earnings.month.total';
 
   return (
-    <View accessible role="group" aria-label={t('earnings.month.total', { amount, split })}>
+    <View accessible role="group" aria-label={t(labelKey, { amount, split })}>
       <LargeAmount text={amount} className="text-center" />
-      <Text variant="caption" color="secondary" className="text-center">
+      <Text variant="caption" color="secondary" className="min-h-[18px] text-center">
         {split}
       </Text>
     </View>
   );
 }
 
-function TotalsContent({ query }) {
+function TotalsContent({ totals, isLoading }) {
   const { t } = useTranslation();
-  const totals = query.data?.totals;
 
   if (totals?.length > 0) {
     return totals.map((total) => <CurrencyTotal key={total.currency} total={total} />);
   }
 
-  if (query.isPending && !query.isPaused) {
+  if (!totals && isLoading) {
     return (
       <Skeleton className="items-center gap-2">
         <SkeletonBlock className="h-8 w-40" />
@@ -47,11 +47,11 @@ function TotalsContent({ query }) {
   );
 }
 
-/** One total per currency. The minimum height keeps the chart still while a month loads. */
-export default function MonthTotals({ query }) {
+/** One total per currency. The minimum heights keep the chart still while a month loads. */
+export default function MonthTotals({ totals, isLoading }) {
   return (
-    <View className="min-h-[54px] justify-center gap-2 px-4 mb-3">
-      <TotalsContent query={query} />
+    <View className="mb-3 min-h-[54px] justify-center gap-2 px-4">
+      <TotalsContent totals={totals} isLoading={isLoading} />
     </View>
   );
 }

@@ -3,10 +3,12 @@ import { useQuery } from '@tanstack/react-query';
 import { partnerKeys } from '../../../config/queryKeys';
 import { fetchPayoutMonth } from '../../../services/payoutService';
 
-/** Queries `{ lines, totals }`. It has no placeholder data, which would be another month's. */
+/** Queries `{ lines, totals }`. The query is disabled while `period` is undefined. */
 export function usePayoutMonth(period) {
   return useQuery({
     queryKey: partnerKeys.payoutMonth(period),
     queryFn: () => fetchPayoutMonth(period),
+    enabled: period !== undefined,
+    meta: { persist: true },
   });
 }

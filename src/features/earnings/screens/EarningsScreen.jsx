@@ -7,13 +7,16 @@ import EarningsEmptyState from '../components/EarningsEmptyState';
 import EarningsOverview from '../components/EarningsOverview';
 import EarningsSkeleton from '../components/EarningsSkeleton';
 import StatementButton from '../components/StatementButton';
+import { usePayoutMonth } from '../hooks/usePayoutMonth';
 import { usePayoutSummary } from '../hooks/usePayoutSummary';
+import { hasEarnings } from '../periodRules';
 
 export default function EarningsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const summaryQuery = usePayoutSummary();
   const summary = summaryQuery.data;
-  const hasEarnings = Boolean(summary?.firstPeriod);
+  const selectedPeriod = route.params?.period ?? summary?.currentPeriod;
+  const monthQuery = usePayoutMonth(selectedPeriod);
 
   // Without the parameter the selection follows the current month.
   function selectPeriod(period) {
@@ -24,17 +27,17 @@ export default function EarningsScreen({ navigation, route }) {
     <Screen
       title={t('earnings.title')}
       leading={<ProfileButton />}
-      trailing={hasEarnings && <StatementButton summary={summary} />}
-      updatedAt={summaryQuery.dataUpdatedAt}
+      trailing={hasEarnings(summary) && <StatementButton summary={summary} />}
+      updatedAt={monthQuery.dataUpdatedAt || summaryQuery.dataUpdatedAt}
     >
       <QueryState query={summaryQuery} skeleton={<EarningsSkeleton />}>
         {() =>
-          hasEarnings ? (
+          hasEarnings(summary) ? (
             <EarningsOverview
-              summary={summary}
-              period={route.params?.period ?? summary.currentPeriod}
+              summaryQuery={summaryQuery}
+              monthQuery={monthQuery}
+              period={selectedPeriod}
               onSelectPeriod={selectPeriod}
-              onRefresh={summaryQuery.refetch}
             />
           ) : (
             <EarningsEmptyState onRefresh={summaryQuery.refetch} />

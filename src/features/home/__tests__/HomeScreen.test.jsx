@@ -1,27 +1,20 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import {
   addVisit,
   buildErrorReply,
   fakeApi,
-  getAccount,
   goOffline,
   renderApp,
   restartApp,
+  waitUntilStored,
 } from '../../../../dev/jest';
-import { storageKeys } from '../../../config/storageKeys';
 import { recordServerTime } from '../../../stores/clockStore';
 
 const JULY_START = new Date('2027-07-01T00:00:30');
 // The app does not retry a 4xx reply, so the error shows at once.
 const ERROR_REPLY = buildErrorReply(422, 'validation_failed');
-
-async function waitUntilSummaryStored() {
-  const cacheKey = storageKeys.queryCache(getAccount(fakeApi.state, 'partner').id);
-  await waitFor(async () => expect(await AsyncStorage.getItem(cacheKey)).toContain('projected'));
-}
 
 test('Call dials the prospect of the next visit', async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
@@ -79,7 +72,7 @@ test('the projection is refetched when its month ends', async () => {
 
 test('a cached projection of a past month names that month', async () => {
   await renderApp('partner');
-  await waitUntilSummaryStored();
+  await waitUntilStored('"projected"');
   await goOffline();
   jest.setSystemTime(JULY_START);
 

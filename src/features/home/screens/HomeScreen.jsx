@@ -8,6 +8,7 @@ import { useAgent } from '../../../hooks/useAgent';
 import { useNow } from '../../../hooks/useNow';
 import { formatDate } from '../../../utils/dateFormat';
 import { useAssignments } from '../../assignments/hooks/useAssignments';
+import { usePayoutMonthCache } from '../../earnings/hooks/usePayoutMonthCache';
 import { usePayoutSummary } from '../../earnings/hooks/usePayoutSummary';
 import { useNotifications } from '../../notifications/hooks/useNotifications';
 import { useVisits } from '../../visits/hooks/useVisits';
@@ -24,13 +25,9 @@ export default function HomeScreen() {
   const greeting = useGreeting(now);
   const layout = useHomeLayout(now);
   const visitsQuery = useVisits();
-  const queries = [
-    visitsQuery,
-    useAgent(),
-    useAssignments(),
-    useNotifications(),
-    usePayoutSummary(),
-  ];
+  const summaryQuery = usePayoutSummary();
+  const queries = [visitsQuery, useAgent(), useAssignments(), useNotifications(), summaryQuery];
+  usePayoutMonthCache(summaryQuery.data);
   const scrollViewRef = useRef(null);
   useScrollToTop(scrollViewRef);
 
