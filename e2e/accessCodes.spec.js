@@ -9,9 +9,9 @@ import {
   createPartnerWithVisit,
   createSession,
   expect,
+  getCodeDigits,
   goOffline,
   goOnline,
-  locateCode,
   lockSimulator,
   openAccessCode,
   operations,
@@ -74,7 +74,7 @@ for (const nextCode of ['004817', '90817264']) {
 
     await clickButton(page, 'Copy');
 
-    const lineCount = await locateCode(page).evaluate((element) => {
+    const lineCount = await getCodeDigits(page).evaluate((element) => {
       const range = document.createRange();
       range.selectNodeContents(element.firstChild);
       return range.getClientRects().length;
@@ -126,7 +126,7 @@ test('both phones drop the code of a cancelled visit, and the lock refuses it', 
 
   for (const page of pages) {
     await expect(page.getByRole('heading', { name: 'This visit was cancelled' })).toBeVisible();
-    await expect(locateCode(page)).toBeHidden();
+    await expect(getCodeDigits(page)).toBeHidden();
   }
   await expect.poll(() => lockSimulator.isCodeAccepted(property.lockId, digits)).toBe(false);
 });
@@ -157,7 +157,7 @@ test('a lease signed while the phone was offline removes the code on reconnect',
   await goOnline(page);
 
   await expect(page.getByText("This property can't be visited")).toBeVisible();
-  await expect(locateCode(page)).toBeHidden();
+  await expect(getCodeDigits(page)).toBeHidden();
 });
 
 test('an extension moves the expiry, keeps the digits and spends no refresh', async ({

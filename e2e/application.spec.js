@@ -12,6 +12,7 @@ import {
   expect,
   failRequests,
   fillFields,
+  openTab,
   readAsyncStorage,
   reserveProperty,
   setAgentStatus,
@@ -101,7 +102,7 @@ test('a suspended partner loses the partner screens and their cached data', asyn
   await reserveProperty(partner, property);
   const { prospectName } = await createVisit(partner, property);
   const page = await openApp(partner);
-  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await openTab(page, 'Agenda');
   await waitUntilStored(page, prospectName);
 
   await setAgentStatus(partner, 'suspended');

@@ -2,14 +2,17 @@ import { readFile } from 'node:fs/promises';
 
 import { formatISO, subMonths } from 'date-fns';
 
-import { createPartner, expect, operations, test } from './support';
 import {
   createLease,
+  createPartner,
+  expect,
   getMonthTotal,
   getPayoutRow,
   getProjectionTile,
-} from './support/earningsSteps';
-import { openTab } from './support/propertyScreens';
+  openTab,
+  operations,
+  test,
+} from './support';
 
 async function openEarningsWithLease(openApp, appOptions) {
   const partner = await createPartner();

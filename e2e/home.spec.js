@@ -2,20 +2,25 @@ import { addDays, addHours, format, startOfDay } from 'date-fns';
 
 import {
   ADJUSTABLE_CLOCK,
+  clickExactButton,
+  createLease,
   createPartner,
+  createPartnerWithProperty,
   createProperty,
   createVisit,
   expect,
   failRequests,
+  getMonthTotal,
+  getNextVisitCard,
+  getProjectionTile,
   goOffline,
+  openHomeWithFailedWrite,
   operations,
+  pickStartTime,
   reserveProperty,
   test,
   waitUntilStored,
 } from './support';
-import { createLease, getMonthTotal, getProjectionTile } from './support/earningsSteps';
-import { getNextVisitCard, openHomeWithFailedWrite } from './support/homeSteps';
-import { createPartnerWithProperty, pickStartTime, pressButton } from './support/visitSteps';
 
 async function createEarningPartner() {
   const { partner, property } = await createPartnerWithProperty();
@@ -79,9 +84,9 @@ test('a withdrawn property alerts the agent to call its prospects', async ({ ope
 test('a failed write can be fixed from Home', async ({ openApp }) => {
   const page = await openHomeWithFailedWrite(openApp, 'Leo Salmi');
 
-  await pressButton(page, 'Change time');
+  await clickExactButton(page, 'Change time');
   await pickStartTime(page, '17:00');
-  await pressButton(page, 'Save visit');
+  await clickExactButton(page, 'Save visit');
 
   await expect(page.getByRole('button', { name: /^17:00.*Leo Salmi/ })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Not saved' })).toBeHidden();
@@ -90,8 +95,8 @@ test('a failed write can be fixed from Home', async ({ openApp }) => {
 test('a failed write can be discarded from Home', async ({ openApp }) => {
   const page = await openHomeWithFailedWrite(openApp, 'Leo Salmi');
 
-  await pressButton(page, 'Discard');
-  await pressButton(page, 'Discard visit');
+  await clickExactButton(page, 'Discard');
+  await clickExactButton(page, 'Discard visit');
 
   await expect(getNextVisitCard(page)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Leo Salmi' })).toBeHidden();

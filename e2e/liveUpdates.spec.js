@@ -9,6 +9,7 @@ import {
   createProperty,
   expect,
   goOffline,
+  openTab,
   setAgentStatus,
   test,
   waitUntilStored,
@@ -39,7 +40,7 @@ test("an applicant sees operations' decision without a refresh", async ({ openAp
 test('a new property appears in the Portfolio without a refresh', async ({ openApp }) => {
   const partner = await createPartner();
   const page = await openConnectedApp(openApp, partner);
-  await page.getByRole('tab', { name: 'Portfolio' }).click();
+  await openTab(page, 'Portfolio');
   await expect(page.getByText('No properties available in your city yet')).toBeVisible();
 
   await createProperty(partner, { title: 'Attic with a sea view' });

@@ -1,18 +1,22 @@
 import { addMinutes, format } from 'date-fns';
 
 import {
+  bookVisit,
+  clickExactButton,
   confirmLease,
   createPartner,
   createProperty,
   expect,
+  getMonthTotal,
+  getPayoutRow,
   lockSimulator,
+  openAgenda,
+  openReserveSheet,
+  openTab,
   readDisplayedCode,
   submitSignIn,
   test,
 } from './support';
-import { getMonthTotal, getPayoutRow } from './support/earningsSteps';
-import { openReserveSheet, openTab } from './support/propertyScreens';
-import { bookVisit, openAgenda, pressButton } from './support/visitSteps';
 
 test('a partner signs in, reserves, books a visit, opens the door and gets paid', async ({
   openApp,
@@ -29,9 +33,9 @@ test('a partner signs in, reserves, books a visit, opens the door and gets paid'
 
   await test.step('reserve the property', async () => {
     await openReserveSheet(page, property);
-    await pressButton(page, 'Confirm reservation');
+    await clickExactButton(page, 'Confirm reservation');
     await expect(page.getByText('Reserved for you')).toBeVisible();
-    await pressButton(page, 'Back');
+    await clickExactButton(page, 'Back');
   });
 
   await test.step('book a visit 10 minutes ahead', async () => {
@@ -42,10 +46,10 @@ test('a partner signs in, reserves, books a visit, opens the door and gets paid'
 
   await test.step('get a code that the lock accepts', async () => {
     await openTab(page, 'Home');
-    await pressButton(page, 'Get Access Code');
+    await clickExactButton(page, 'Get Access Code');
     const code = await readDisplayedCode(page);
     expect(await lockSimulator.isCodeAccepted(property.lockId, code)).toBe(true);
-    await pressButton(page, 'Close');
+    await clickExactButton(page, 'Close');
   });
 
   await test.step('see the payouts of a lease at 500.00', async () => {

@@ -1,5 +1,13 @@
-import { createPartner, createProperty, expect, failRequests, test } from './support';
-import { NEXT_PAGE_URL, openTab, scrollPortfolioTo } from './support/propertyScreens';
+import {
+  createPartner,
+  createProperty,
+  expect,
+  failRequests,
+  NEXT_PAGE_URL,
+  openTab,
+  scrollPortfolioTo,
+  test,
+} from './support';
 
 function getCards(page) {
   return page.getByRole('button', { name: '/ month' });

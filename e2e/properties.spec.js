@@ -1,21 +1,19 @@
 import {
+  createAssignments,
   createPartner,
   createProperty,
   createVisit,
   expect,
   goOffline,
+  MAPPED_LOCATION,
+  openProperty,
+  openReserveSheet,
+  openTab,
   operations,
   reserveProperty,
   test,
   waitUntilStored,
 } from './support';
-import {
-  createAssignments,
-  MAPPED_LOCATION,
-  openProperty,
-  openReserveSheet,
-  openTab,
-} from './support/propertyScreens';
 
 function getConfirmButton(page) {
   return page.getByRole('button', { name: 'Confirm reservation' });

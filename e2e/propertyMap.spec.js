@@ -1,6 +1,12 @@
 import { PALETTES } from '../mapPage/palettes';
-import { createPartner, createProperty, expect, test } from './support';
-import { MAPPED_LOCATION, openProperty } from './support/propertyScreens';
+import {
+  createPartner,
+  createProperty,
+  expect,
+  MAPPED_LOCATION,
+  openProperty,
+  test,
+} from './support';
 
 // `openApp` blocks every non-loopback request and fails the test that makes one.
 

@@ -3,11 +3,12 @@ import {
   createProperty,
   expect,
   goOffline,
+  openProperty,
+  openTab,
   reserveProperty,
   test,
   waitUntilStored,
 } from './support';
-import { openProperty, openTab } from './support/propertyScreens';
 
 const PHOTO_URL = '**/media/photos/**';
 

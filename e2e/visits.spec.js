@@ -1,27 +1,25 @@
 import { addDays, subDays } from 'date-fns';
 
 import {
+  clickExactButton,
   confirmLease,
   createPartner,
+  createPartnerWithProperty,
   createProperty,
   createVisit,
   expect,
-  readAsyncStorage,
-  reserveProperty,
-  test,
-  waitUntilStored,
-} from './support';
-import {
-  createPartnerWithProperty,
   fillProspect,
   getLocalTime,
   getVisitRow,
   openAgenda,
   pickDate,
   pickStartTime,
-  pressButton,
+  readAsyncStorage,
+  reserveProperty,
   selectDay,
-} from './support/visitSteps';
+  test,
+  waitUntilStored,
+} from './support';
 
 const TOMORROW = addDays(new Date(), 1);
 
@@ -34,10 +32,10 @@ test('acceptance check 5: a visit at 10:15 is blocked by one at 10:00 for 30 min
   await openAgenda(page);
   await selectDay(page, TOMORROW);
 
-  await pressButton(page, 'New visit');
+  await clickExactButton(page, 'New visit');
   await pickStartTime(page, '10:15');
   await fillProspect(page, 'Emma Virtanen');
-  await pressButton(page, 'Save visit');
+  await clickExactButton(page, 'Save visit');
 
   await expect(
     page.getByText('This overlaps your visit with Elias Virtanen, 10:00 – 10:30.'),
@@ -54,7 +52,7 @@ test('acceptance check 6: Visit Form does not offer a leased property', async ({
   const page = await openApp(partner);
   await openAgenda(page);
 
-  await pressButton(page, 'New visit');
+  await clickExactButton(page, 'New visit');
 
   await expect(page.getByRole('combobox', { name: 'Property' }).getByRole('option')).toHaveText([
     'Choose a property',
@@ -70,8 +68,8 @@ test('acceptance check 12: a deleted visit leaves Agenda and the store', async (
   await waitUntilStored(page, visit.prospectName);
 
   await getVisitRow(page, visit.prospectName).click();
-  await pressButton(page, 'Delete');
-  await pressButton(page, 'Delete visit');
+  await clickExactButton(page, 'Delete');
+  await clickExactButton(page, 'Delete visit');
 
   await expect(page.getByRole('heading', { name: 'No visits scheduled' })).toBeVisible();
   await expect.poll(() => readAsyncStorage(page)).not.toContain(visit.prospectName);
@@ -83,10 +81,10 @@ test('saving a visit for another day opens that day in Agenda', async ({ openApp
   const page = await openApp(partner);
   await openAgenda(page);
 
-  await pressButton(page, 'New visit');
+  await clickExactButton(page, 'New visit');
   await pickDate(page, TOMORROW);
   await fillProspect(page, 'Emma Virtanen');
-  await pressButton(page, 'Save visit');
+  await clickExactButton(page, 'Save visit');
 
   await expect(page.getByRole('heading', { name: 'Tomorrow · 1 visit' })).toBeVisible();
   await expect(getVisitRow(page, 'Emma Virtanen')).toBeVisible();
@@ -96,8 +94,8 @@ test('Visit Form leads to Portfolio when no property is eligible', async ({ open
   const page = await openApp(await createPartner());
   await openAgenda(page);
 
-  await pressButton(page, 'New visit');
-  await pressButton(page, 'Browse Portfolio');
+  await clickExactButton(page, 'New visit');
+  await clickExactButton(page, 'Browse Portfolio');
 
   await expect(page.getByRole('tab', { name: 'Portfolio', selected: true })).toBeVisible();
 });
@@ -113,12 +111,12 @@ test('a done visit keeps its outcome and notes editable', async ({ openApp }) =>
   await openAgenda(page);
   await getVisitRow(page, visit.prospectName).click();
 
-  await pressButton(page, 'Change outcome');
+  await clickExactButton(page, 'Change outcome');
   await page.getByRole('radio', { name: 'Application' }).click();
-  await pressButton(page, 'Save outcome');
-  await pressButton(page, 'Edit notes');
+  await clickExactButton(page, 'Save outcome');
+  await clickExactButton(page, 'Edit notes');
   await page.getByRole('textbox', { name: 'Notes' }).fill('Applied the same evening.');
-  await pressButton(page, 'Save notes');
+  await clickExactButton(page, 'Save notes');
 
   await expect
     .poll(() => partner.api.get(`/visits/${visit.id}`))

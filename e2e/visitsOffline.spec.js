@@ -1,22 +1,20 @@
 import {
+  bookVisit,
+  clickExactButton,
+  createPartnerWithProperty,
   createSession,
   createVisit,
-  expect,
-  goOffline,
-  goOnline,
-  test,
-  waitUntilStored,
-} from './support';
-import {
-  bookVisit,
-  createPartnerWithProperty,
   editNotes,
+  expect,
   fillProspect,
   getLocalTime,
   getVisitRow,
+  goOffline,
+  goOnline,
   openAgenda,
-  pressButton,
-} from './support/visitSteps';
+  test,
+  waitUntilStored,
+} from './support';
 
 const NEW_VISIT = { time: '14:15', prospectName: 'Leo Salmi' };
 
@@ -66,7 +64,7 @@ test('Agenda, Visit Detail and Visit Form open after a cold start offline', asyn
 
   await restartApp(page);
   await getVisitRow(page, visit.prospectName).click();
-  await pressButton(page, 'Edit visit');
+  await clickExactButton(page, 'Edit visit');
 
   await expect(page.getByRole('combobox', { name: 'Property' })).toHaveValue(property.id);
   await expect(page.getByRole('textbox', { name: 'Prospect name' })).toHaveValue(
@@ -94,7 +92,7 @@ test('two taps on Save and a lost response create one visit', async ({ openApp }
   const { partner, property } = await createPartnerWithProperty();
   const page = await openCachedAgenda(openApp, partner, property);
   await page.route('**/visits', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-  await pressButton(page, 'New visit');
+  await clickExactButton(page, 'New visit');
   await fillProspect(page, 'Leo Salmi');
 
   await page.getByRole('button', { name: 'Save visit' }).evaluate((button) => {
@@ -115,11 +113,11 @@ test('Mark done is replayed when the app is killed while the request hangs', asy
   const page = await openCachedAgenda(openApp, partner, property);
   await page.route(`**/visits/${visit.id}`, () => {}, { times: 1 });
   await getVisitRow(page, visit.prospectName).click();
-  await pressButton(page, 'Mark done');
+  await clickExactButton(page, 'Mark done');
   await page.getByRole('radio', { name: 'Application' }).click();
   await Promise.all([
     page.waitForRequest(`**/visits/${visit.id}`),
-    pressButton(page, 'Save outcome'),
+    clickExactButton(page, 'Save outcome'),
   ]);
 
   await restartApp(page);
@@ -136,8 +134,8 @@ test('a visit created, edited and deleted offline leaves nothing behind', async 
   await bookVisit(page, NEW_VISIT);
   await editNotes(page, 'Leo Salmi', 'Has a small dog.');
   await getVisitRow(page, 'Leo Salmi').click();
-  await pressButton(page, 'Delete');
-  await pressButton(page, 'Delete visit');
+  await clickExactButton(page, 'Delete');
+  await clickExactButton(page, 'Delete visit');
 
   await goOnline(page);
 
@@ -156,9 +154,9 @@ test('a refused offline visit is fixed in a form that holds its typed data', asy
   await createVisit(partner, property, { start: getLocalTime('14:30') });
   await goOnline(page);
 
-  await pressButton(page, 'Change time');
-  await pressButton(page, 'Start at 15:00 instead');
-  await pressButton(page, 'Save visit');
+  await clickExactButton(page, 'Change time');
+  await clickExactButton(page, 'Start at 15:00 instead');
+  await clickExactButton(page, 'Save visit');
 
   await waitUntilQueueIsEmpty(page);
   await expect(getVisitRow(page, 'Leo Salmi')).toContainText('15:00');
@@ -179,8 +177,8 @@ test('an offline edit of a visit deleted elsewhere can be booked again with its 
   await partner.api.delete(`/visits/${visit.id}`);
   await goOnline(page);
 
-  await pressButton(page, 'Book again');
-  await pressButton(page, 'Save visit');
+  await clickExactButton(page, 'Book again');
+  await clickExactButton(page, 'Save visit');
 
   await waitUntilQueueIsEmpty(page);
   expect(await fetchVisits(partner)).toMatchObject([
@@ -199,7 +197,7 @@ test('Apply again keeps both the offline edit and the edit from another phone', 
   await partner.api.patch(`/visits/${visit.id}`, { durationMin: 45 });
   await goOnline(page);
 
-  await pressButton(page, 'Apply again');
+  await clickExactButton(page, 'Apply again');
 
   await waitUntilQueueIsEmpty(page);
   expect(await fetchVisits(partner)).toMatchObject([

@@ -10,8 +10,8 @@ import {
   createPartnerWithVisit,
   expect,
   failRequests,
+  getCodeDigits,
   goOffline,
-  locateCode,
   lockSimulator,
   openAccessCode,
   operations,
@@ -85,7 +85,7 @@ test('Access Code with a warning', async ({ openApp }) => {
   const { partner, visit } = await createPartnerWithVisit();
   const page = await openApp(partner);
   await openAccessCode(page, visit);
-  await expect(locateCode(page)).toBeVisible();
+  await expect(getCodeDigits(page)).toBeVisible();
 
   // Until the lock confirms an extension, the server returns the previous validTo.
   const accessCode = await partner.api.get(`/visits/${visit.id}/access-codes/current`);

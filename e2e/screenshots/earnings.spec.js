@@ -2,17 +2,20 @@ import { endOfMonth, format } from 'date-fns';
 
 import {
   captureScreen,
+  clickExactButton,
+  createLease,
   createPartner,
   expect,
   failRequests,
+  getMonthTotal,
+  getPayoutRow,
   goOffline,
+  openTab,
   pauseRequests,
+  scrollToHeading,
   signInSeededAccount,
   test,
 } from '../support';
-import { createLease, getMonthTotal, getPayoutRow } from '../support/earningsSteps';
-import { openTab } from '../support/propertyScreens';
-import { pressButton } from '../support/visitSteps';
 
 async function openSeededEarnings(openApp, beforeLoad) {
   const page = await openApp(await signInSeededAccount('partner'), { beforeLoad });
@@ -25,7 +28,7 @@ test('Earnings and its sheets', async ({ openApp }) => {
   await expect(page.getByText('% of €').first()).toBeVisible();
   await captureScreen(page, 'earnings');
 
-  await pressButton(page, 'Previous month');
+  await clickExactButton(page, 'Previous month');
   await getPayoutRow(page, 'Monthly commission').first().click();
   await expect(page.getByRole('button', { name: 'Ask operations' })).toBeVisible();
   await captureScreen(page, 'earnings-line');
@@ -35,7 +38,7 @@ test('Earnings while offline', async ({ openApp }) => {
   const page = await openSeededEarnings(openApp);
   await expect(getMonthTotal(page)).toBeVisible();
   await goOffline(page);
-  await pressButton(page, 'Previous month');
+  await clickExactButton(page, 'Previous month');
   await expect(page.getByText('Connect to the internet')).toBeVisible();
 
   await captureScreen(page, 'earnings-offline');
@@ -51,14 +54,14 @@ test('Earnings with outdated lines', async ({ openApp }) => {
   // Before the month's last day, this lease also adds the note about the projection.
   await createLease(partner, { leaseStart: format(endOfMonth(new Date()), 'yyyy-MM-dd') });
   await expect(page.getByText('This list is out of date')).toBeVisible();
-  await page.getByRole('heading', { name: 'Payouts' }).evaluate((node) => node.scrollIntoView());
+  await scrollToHeading(page, 'Payouts', 'start');
 
   await captureScreen(page, 'earnings-outdated');
 });
 
 test('Yearly statement', async ({ openApp }) => {
   const page = await openSeededEarnings(openApp);
-  await pressButton(page, 'Yearly statement');
+  await clickExactButton(page, 'Yearly statement');
   await expect(page.getByRole('dialog')).toBeVisible();
 
   await captureScreen(page, 'earnings-statement');
@@ -74,10 +77,10 @@ test('Earnings with large amounts in two currencies', async ({ openApp }) => {
   await expect(getMonthTotal(page, 'IDR')).toContainText('All pending');
   await captureScreen(page, 'earnings-currencies');
 
-  await page.getByRole('heading', { name: 'Payouts' }).evaluate((node) => node.scrollIntoView());
+  await scrollToHeading(page, 'Payouts', 'start');
   await captureScreen(page, 'earnings-long-lines');
 
-  await pressButton(page, 'Previous month');
+  await clickExactButton(page, 'Previous month');
   await expect(page.getByText('Nothing earned')).toBeVisible();
   await captureScreen(page, 'earnings-empty-month');
 });

@@ -1,17 +1,20 @@
 import {
   captureScreen,
+  createLease,
   createPartner,
+  createPartnerWithProperty,
   createVisit,
   expect,
   failRequests,
+  getNextVisitCard,
+  getProjectionTile,
   goOffline,
+  openHomeWithFailedWrite,
   pauseRequests,
+  scrollToHeading,
   signInSeededAccount,
   test,
 } from '../support';
-import { createLease, getProjectionTile } from '../support/earningsSteps';
-import { getNextVisitCard, openHomeWithFailedWrite } from '../support/homeSteps';
-import { createPartnerWithProperty } from '../support/visitSteps';
 
 test('Home', async ({ openApp }) => {
   const page = await openApp(await signInSeededAccount('partner'));
@@ -20,9 +23,7 @@ test('Home', async ({ openApp }) => {
   await captureScreen(page, 'home');
 
   await goOffline(page);
-  await page
-    .getByRole('heading', { name: 'New for you' })
-    .evaluate((node) => node.scrollIntoView());
+  await scrollToHeading(page, 'New for you', 'start');
   await captureScreen(page, 'home-offline-scrolled');
 });
 

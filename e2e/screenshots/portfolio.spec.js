@@ -1,14 +1,17 @@
 import {
   captureScreen,
+  clickExactButton,
   createPartner,
   expect,
   failRequests,
   goOffline,
+  NEXT_PAGE_URL,
+  openTab,
   pauseRequests,
+  scrollPortfolioTo,
   signInSeededAccount,
   test,
 } from '../support';
-import { NEXT_PAGE_URL, openTab, scrollPortfolioTo } from '../support/propertyScreens';
 
 const PORTFOLIO_URL = /\/properties\?/;
 
@@ -18,16 +21,12 @@ async function openPortfolio(openApp, options) {
   return page;
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 test('Portfolio', async ({ openApp }) => {
   const page = await openPortfolio(openApp);
   await expect(page.getByText(/\d+ available in Helsinki/)).toBeVisible();
   await captureScreen(page, 'portfolio');
 
-  await pressButton(page, /^Sort/);
+  await clickExactButton(page, /^Sort/);
   await captureScreen(page, 'portfolio-sort');
   await page.getByRole('radio', { name: 'Newest first' }).click();
 
@@ -39,27 +38,27 @@ test('Portfolio', async ({ openApp }) => {
 test('Portfolio filters', async ({ openApp }) => {
   const page = await openPortfolio(openApp);
 
-  await pressButton(page, 'District');
+  await clickExactButton(page, 'District');
   await page.getByRole('radio', { name: 'Kamppi' }).click();
   await captureScreen(page, 'portfolio-district');
-  await pressButton(page, /^Show \d+/);
+  await clickExactButton(page, /^Show \d+/);
 
-  await pressButton(page, 'Rooms');
+  await clickExactButton(page, 'Rooms');
   await page.getByRole('radio', { name: '2 rooms' }).click();
   await captureScreen(page, 'portfolio-rooms');
-  await pressButton(page, /^Show \d+/);
+  await clickExactButton(page, /^Show \d+/);
   await expect(page.getByRole('button', { name: 'Clear filters' })).toBeVisible();
   await captureScreen(page, 'portfolio-filtered');
 
-  await pressButton(page, 'Rent');
+  await clickExactButton(page, 'Rent');
   await page.getByRole('textbox', { name: 'Minimum' }).fill('100');
   await page.getByRole('textbox', { name: 'Maximum' }).fill('1,2,3');
-  await pressButton(page, 'Show properties');
+  await clickExactButton(page, 'Show properties');
   await expect(page.getByText('Enter an amount like')).toBeVisible();
   await captureScreen(page, 'portfolio-rent-validation');
 
   await page.getByRole('textbox', { name: 'Maximum' }).fill('200');
-  await pressButton(page, 'Show 0 properties');
+  await clickExactButton(page, 'Show 0 properties');
   await expect(page.getByText('Nothing matches your filters')).toBeVisible();
   await captureScreen(page, 'portfolio-no-matches');
 });

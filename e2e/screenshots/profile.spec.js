@@ -13,6 +13,7 @@ import {
   fillFields,
   goOffline,
   openProfile,
+  openTab,
   pauseRequests,
   reserveProperty,
   signInSeededAccount,
@@ -69,7 +70,7 @@ test('Sign-out with an unsent write', async ({ openApp }) => {
   await reserveProperty(partner, property);
   const { prospectName } = await createVisit(partner, property);
   const page = await openApp(partner);
-  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await openTab(page, 'Agenda');
   await clickButton(page, prospectName);
   await goOffline(page);
   await clickButton(page, 'Delete');

@@ -2,6 +2,7 @@ import {
   captureScreen,
   clickButton,
   confirmLease,
+  createAssignments,
   createPartner,
   createProperty,
   createVisit,
@@ -9,18 +10,16 @@ import {
   failRequests,
   goOffline,
   goOnline,
-  operations,
-  pauseRequests,
-  reserveProperty,
-  signInSeededAccount,
-  test,
-} from '../support';
-import {
-  createAssignments,
   MAPPED_LOCATION,
   openProperty,
   openTab,
-} from '../support/propertyScreens';
+  operations,
+  pauseRequests,
+  reserveProperty,
+  scrollToHeading,
+  signInSeededAccount,
+  test,
+} from '../support';
 
 const ASSIGNMENTS_URL = /\/assignments\?/;
 const LONG_TEXTS = {
@@ -32,12 +31,6 @@ const LONG_TEXTS = {
   rent: 12850.5,
   deposit: 38551.5,
 };
-
-function scrollToHeading(page, name) {
-  return page
-    .getByRole('heading', { name })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
-}
 
 async function waitForMap(page) {
   await expect(page.getByLabel('Loading the map')).toHaveCount(0, { timeout: 60_000 });

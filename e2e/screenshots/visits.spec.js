@@ -1,31 +1,30 @@
 import { subDays } from 'date-fns';
 
 import {
+  bookVisit,
   captureScreen,
+  clickExactButton,
   createPartner,
+  createPartnerWithProperty,
   createProperty,
   createVisit,
+  editNotes,
   expect,
   failRequests,
+  fillProspect,
+  getLocalTime,
+  getVisitRow,
   goOffline,
   goOnline,
+  openAgenda,
+  openTab,
   pauseRequests,
+  pickStartTime,
   reserveProperty,
   signInSeededAccount,
   test,
   waitUntilStored,
 } from '../support';
-import {
-  bookVisit,
-  createPartnerWithProperty,
-  editNotes,
-  fillProspect,
-  getLocalTime,
-  getVisitRow,
-  openAgenda,
-  pickStartTime,
-  pressButton,
-} from '../support/visitSteps';
 
 const PROSPECT = 'Mikael Lindqvist';
 const LONG_NAME = 'Maria-Alexandra Konstantinopoulou-Hämäläinen';
@@ -62,7 +61,7 @@ test('Agenda and Visit Form of a new partner', async ({ openApp }) => {
   await openAgenda(page);
   await captureScreen(page, 'agenda-empty');
 
-  await pressButton(page, 'New visit');
+  await clickExactButton(page, 'New visit');
   await expect(page.getByText('Reserve a property first')).toBeVisible();
   await captureScreen(page, 'visit-form-no-property');
 });
@@ -71,7 +70,7 @@ test('Agenda while loading', async ({ openApp }) => {
   const page = await openApp(await createPartner(), {
     beforeLoad: (newPage) => pauseRequests(newPage, '**/visits?*'),
   });
-  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await openTab(page, 'Agenda');
 
   await captureScreen(page, 'agenda-loading');
 });
@@ -80,7 +79,7 @@ test('Agenda after a failed request', async ({ openApp }) => {
   const page = await openApp(await createPartner(), {
     beforeLoad: (newPage) => failRequests(newPage, '**/visits?*'),
   });
-  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await openTab(page, 'Agenda');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
 
   await captureScreen(page, 'agenda-error');
@@ -107,12 +106,12 @@ test('Agenda with queued and failed writes', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Discard' }).first().click();
   await captureScreen(page, 'agenda-discard');
 
-  await pressButton(page, 'Not now');
+  await clickExactButton(page, 'Not now');
   await getVisitRow(page, PROSPECT).click();
   await captureScreen(page, 'visit-detail-failed');
 
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Next week');
+  await clickExactButton(page, 'Back');
+  await clickExactButton(page, 'Next week');
   await captureScreen(page, 'agenda-failed-on-another-day');
 });
 
@@ -123,37 +122,37 @@ test('Visit Form', async ({ openApp }) => {
   await reserveProperty(partner, distantProperty);
   const page = await openApp(partner);
   await openAgenda(page);
-  await pressButton(page, 'New visit');
+  await clickExactButton(page, 'New visit');
   await captureScreen(page, 'visit-form');
 
   await page.getByRole('button', { name: 'Date:' }).click();
   await captureScreen(page, 'visit-form-date');
 
-  await pressButton(page, 'Done');
+  await clickExactButton(page, 'Done');
   await page.getByRole('button', { name: 'Start time' }).click();
   await captureScreen(page, 'visit-form-time');
 
-  await pressButton(page, 'Done');
+  await clickExactButton(page, 'Done');
   await page.getByRole('combobox', { name: 'Property' }).selectOption(LONG_ADDRESS);
   await fillProspect(page, 'Emma Virtanen');
   await pickStartTime(page, '14:15');
   await captureScreen(page, 'visit-form-overlap');
 
-  await pressButton(page, 'Start at 14:30 instead');
+  await clickExactButton(page, 'Start at 14:30 instead');
   await captureScreen(page, 'visit-form-travel');
 
-  await pressButton(page, 'Close');
+  await clickExactButton(page, 'Close');
   await captureScreen(page, 'visit-form-discard');
 });
 
 test('Visit Form with invalid fields', async ({ openApp }) => {
   const page = await openApp(await signInSeededAccount('partner'), { locale: 'en-US' });
   await openAgenda(page);
-  await pressButton(page, 'New visit');
+  await clickExactButton(page, 'New visit');
   await pickStartTime(page, '06:00');
-  await pressButton(page, 'Other');
+  await clickExactButton(page, 'Other');
   await page.getByRole('textbox', { name: 'Duration in minutes' }).fill('10');
-  await pressButton(page, 'Save visit');
+  await clickExactButton(page, 'Save visit');
   await expect(page.getByText('Enter a name.')).toBeVisible();
 
   await captureScreen(page, 'visit-form-validation');
@@ -164,15 +163,15 @@ test('Visit Detail before the start', async ({ openApp }) => {
   await getVisitRow(page, PROSPECT).click();
   await captureScreen(page, 'visit-detail');
 
-  await pressButton(page, 'Cancel visit');
+  await clickExactButton(page, 'Cancel visit');
   await captureScreen(page, 'visit-detail-cancel');
 
-  await pressButton(page, 'Keep visit');
-  await pressButton(page, 'Delete');
+  await clickExactButton(page, 'Keep visit');
+  await clickExactButton(page, 'Delete');
   await captureScreen(page, 'visit-detail-delete');
 
-  await pressButton(page, 'Keep visit');
-  await pressButton(page, 'Message');
+  await clickExactButton(page, 'Keep visit');
+  await clickExactButton(page, 'Message');
   await captureScreen(page, 'visit-detail-message');
 });
 
@@ -187,19 +186,19 @@ test('Visit Detail of a running visit with long texts', async ({ openApp }) => {
   await getVisitRow(page, LONG_NAME).click();
   await captureScreen(page, 'visit-detail-running');
 
-  await pressButton(page, 'Mark no-show');
+  await clickExactButton(page, 'Mark no-show');
   await captureScreen(page, 'visit-detail-no-show');
 
-  await pressButton(page, 'Not now');
-  await pressButton(page, 'Mark done');
+  await clickExactButton(page, 'Not now');
+  await clickExactButton(page, 'Mark done');
   await captureScreen(page, 'visit-detail-outcome');
 
   await page.getByRole('radio', { name: 'Application' }).click();
-  await pressButton(page, 'Save outcome');
+  await clickExactButton(page, 'Save outcome');
   await page.getByRole('button', { name: 'Edit visit' }).click({ trial: true });
   await captureScreen(page, 'visit-detail-done');
 
-  await pressButton(page, 'Edit notes');
+  await clickExactButton(page, 'Edit notes');
   await captureScreen(page, 'visit-notes-form');
 });
 
@@ -210,7 +209,7 @@ test('Visit Detail after the end, until the visit is cancelled', async ({ openAp
 
   await partner.api.patch(`/visits/${visit.id}`, { status: 'cancelled' });
   await expect(page.getByRole('button', { name: 'Mark done' })).toBeHidden();
-  await pressButton(page, 'Message');
+  await clickExactButton(page, 'Message');
   await captureScreen(page, 'visit-detail-cancelled');
 });
 

@@ -1,11 +1,3 @@
-import { confirmLease, createProperty, reserveProperty } from './records';
-
-/** Publishes, reserves and leases a property. Returns the assignment. */
-export async function createLease(partner, leaseFields, propertyFields) {
-  const property = await createProperty(partner, propertyFields);
-  return confirmLease(await reserveProperty(partner, property), leaseFields);
-}
-
 export function getMonthTotal(page, amount = '') {
   return page.getByRole('group', { name: `Month total ${amount}` });
 }

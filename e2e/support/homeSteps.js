@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 
 import { goOffline, goOnline } from './network';
-import { createVisit } from './records';
-import { bookVisit, createPartnerWithProperty, getLocalTime, openAgenda } from './visitSteps';
+import { createPartnerWithProperty, createVisit } from './records';
+import { openTab } from './steps';
+import { bookVisit, getLocalTime, openAgenda } from './visitSteps';
 
 export function getNextVisitCard(page) {
   return page.getByRole('button', { name: /^(Next|Current) visit/ });
@@ -18,7 +19,7 @@ export async function openHomeWithFailedWrite(openApp, prospectName) {
   await bookVisit(page, { time: '15:00', prospectName });
   await createVisit(partner, property, { start: getLocalTime('15:15') });
   await goOnline(page);
-  await page.getByRole('tab', { name: 'Home' }).click();
+  await openTab(page, 'Home');
   await expect(page.getByRole('button', { name: 'Change time' })).toBeVisible();
   return page;
 }

@@ -1,12 +1,16 @@
 export { expect } from '@playwright/test';
 
-export * from './accessCodes';
+export * from './accessCodeSteps';
 export * from './accounts';
 export { captureScreen } from './captureScreen';
+export * from './earningsSteps';
 export { test } from './fixtures';
+export * from './homeSteps';
 export { createApiClient, operations } from './httpClient';
 export { failRequests, goOffline, goOnline, pauseRequests } from './network';
+export * from './propertySteps';
 export * from './records';
 export * from './simulators';
 export * from './steps';
 export * from './storage';
+export * from './visitSteps';

@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { addMinutes, addYears, formatISO, startOfMinute } from 'date-fns';
 
+import { createPartner } from './accounts';
 import { operations } from './httpClient';
 
 const PHOTO_DIRECTORY = path.join(__dirname, '../../server/dev/photos');
@@ -65,4 +66,31 @@ export function createVisit(partner, property, { startsInMinutes = 120, ...field
     prospectPhone: '+358501234567',
     ...fields,
   });
+}
+
+/** Publishes, reserves and leases a property. Returns the assignment. */
+export async function createLease(partner, leaseFields, propertyFields) {
+  const property = await createProperty(partner, propertyFields);
+  return confirmLease(await reserveProperty(partner, property), leaseFields);
+}
+
+export async function createAssignments(partner, assignmentCount) {
+  for (let index = 1; index <= assignmentCount; index += 1) {
+    const property = await createProperty(partner, { addressLine: `Annankatu ${index}` });
+    await reserveProperty(partner, property);
+  }
+}
+
+export async function createPartnerWithProperty(propertyFields) {
+  const partner = await createPartner();
+  const property = await createProperty(partner, propertyFields);
+  const assignment = await reserveProperty(partner, property);
+  return { partner, property, assignment };
+}
+
+/** Creates a partner with one property and one visit, by default inside its code window. */
+export async function createPartnerWithVisit({ property: propertyFields, ...visitFields } = {}) {
+  const { partner, property, assignment } = await createPartnerWithProperty(propertyFields);
+  const visit = await createVisit(partner, property, { startsInMinutes: 10, ...visitFields });
+  return { partner, property, assignment, visit };
 }

@@ -2,33 +2,21 @@
 import { expect } from '@playwright/test';
 import { format, isSameISOWeek, parse } from 'date-fns';
 
-import { createPartner } from './accounts';
-import { createProperty, reserveProperty } from './records';
+import { clickExactButton, openTab } from './steps';
 
 /** Returns the local `time` on `day`. Tests run in the morning, so the afternoon is in the future. */
 export function getLocalTime(time, day = new Date()) {
   return parse(time, 'HH:mm', day);
 }
 
-export async function createPartnerWithProperty(propertyFields) {
-  const partner = await createPartner();
-  const property = await createProperty(partner, propertyFields);
-  const assignment = await reserveProperty(partner, property);
-  return { partner, property, assignment };
-}
-
-export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 export async function openAgenda(page) {
-  await page.getByRole('tab', { name: 'Agenda' }).click();
+  await openTab(page, 'Agenda');
   await expect(page.getByRole('button', { name: 'New visit' })).toBeVisible();
 }
 
 /** Selects a `day` of this week or the next in Agenda. */
 export async function selectDay(page, day) {
-  if (!isSameISOWeek(day, new Date())) await pressButton(page, 'Next week');
+  if (!isSameISOWeek(day, new Date())) await clickExactButton(page, 'Next week');
   await page.getByRole('radio', { name: format(day, 'EEEE') }).click();
 }
 
@@ -40,13 +28,13 @@ export function getVisitRow(page, prospectName) {
 export async function pickDate(page, day) {
   await page.getByRole('button', { name: 'Date:' }).click();
   await page.getByRole('button', { name: new RegExp(` ${format(day, 'd MMMM')}$`) }).click();
-  await pressButton(page, 'Done');
+  await clickExactButton(page, 'Done');
 }
 
 export async function pickStartTime(page, time) {
   await page.getByRole('button', { name: 'Start time' }).click();
   await page.getByLabel('Time', { exact: true }).fill(time);
-  await pressButton(page, 'Done');
+  await clickExactButton(page, 'Done');
 }
 
 export async function fillProspect(page, prospectName) {
@@ -56,18 +44,18 @@ export async function fillProspect(page, prospectName) {
 
 /** Books a visit on the day that Agenda shows. The partner has one eligible property. */
 export async function bookVisit(page, { time, prospectName }) {
-  await pressButton(page, 'New visit');
+  await clickExactButton(page, 'New visit');
   await pickStartTime(page, time);
   await fillProspect(page, prospectName);
-  await pressButton(page, 'Save visit');
+  await clickExactButton(page, 'Save visit');
   await expect(getVisitRow(page, prospectName)).toBeVisible();
 }
 
 /** Edits the notes of a visit that Agenda shows, and returns to Agenda. */
 export async function editNotes(page, prospectName, notes) {
   await getVisitRow(page, prospectName).click();
-  await pressButton(page, 'Edit visit');
+  await clickExactButton(page, 'Edit visit');
   await page.getByRole('textbox', { name: 'Notes' }).fill(notes);
-  await pressButton(page, 'Save visit');
-  await pressButton(page, 'Back');
+  await clickExactButton(page, 'Save visit');
+  await clickExactButton(page, 'Back');
 }

@@ -1,15 +1,11 @@
 import { expect } from '@playwright/test';
 
-import { createProperty, reserveProperty } from './records';
+import { openTab } from './steps';
 
 /** Coordinates inside the bundled tile archive. */
 export const MAPPED_LOCATION = { lat: 60.167, lng: 24.9462 };
 
 export const NEXT_PAGE_URL = /\/properties\?.*cursor=/;
-
-export function openTab(page, name) {
-  return page.getByRole('tab', { name }).click();
-}
 
 /** Opens Property Detail from the card or row of the tab `tabName` that contains `text`. */
 export async function openProperty(page, tabName, text) {
@@ -31,11 +27,4 @@ export async function openReserveSheet(page, property) {
   await openProperty(page, 'Portfolio', property.title);
   await page.getByRole('button', { name: 'Reserve exclusively' }).click();
   await expect(page.getByRole('dialog', { name: 'Reserve this property?' })).toBeVisible();
-}
-
-export async function createAssignments(partner, assignmentCount) {
-  for (let index = 1; index <= assignmentCount; index += 1) {
-    const property = await createProperty(partner, { addressLine: `Annankatu ${index}` });
-    await reserveProperty(partner, property);
-  }
 }
