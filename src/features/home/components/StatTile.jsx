@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Card from '../../../components/Card';
-import Icon from '../../../components/Icon';
 import IconTile from '../../../components/IconTile';
 import Skeleton from '../../../components/Skeleton';
 import SkeletonBlock from '../../../components/SkeletonBlock';
@@ -73,7 +72,6 @@ export default function StatTile({
           <StatValues query={query} values={values} />
           {isFullWidth && caption}
         </View>
-        {isFullWidth && <Icon name="chevron-right" color="tertiary" />}
       </View>
       {!isFullWidth && caption}
     </Card>
