@@ -1,24 +1,20 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   fakeApi,
   getAccount,
+  goToBackground,
+  goToForeground,
   navigateTo,
   pressButton,
-  readAsyncStorage,
   renderApp,
   TRAINING_MODULES,
+  waitUntilStored,
 } from '../../dev/jest';
 
-function setAppState(appState) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
-  return act(() => listeners.forEach(([, listener]) => listener(appState)));
-}
-
 async function leaveAndReopenApp() {
-  await setAppState('background');
-  await setAppState('active');
+  await goToBackground();
+  await goToForeground();
 }
 
 async function waitForFirstRequestBody(routeName) {
@@ -53,9 +49,7 @@ describe('usage events', () => {
     await leaveAndReopenApp();
 
     await fireEvent(screen.getByLabelText('Share usage data'), 'valueChange', true);
-    await waitFor(async () =>
-      expect(await readAsyncStorage()).toContain('"usageDataEnabled":true'),
-    );
+    await waitUntilStored('"usageDataEnabled":true');
     await leaveAndReopenApp();
 
     expect(await waitForFirstEventNames()).toEqual(['screen_view.Privacy']);

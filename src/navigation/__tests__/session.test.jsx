@@ -17,6 +17,7 @@ import {
   renderApp,
   secureStoreItems,
   submitSignIn,
+  waitUntilStored,
 } from '../../../dev/jest';
 import { storageKeys } from '../../config/storageKeys';
 
@@ -33,7 +34,7 @@ const findWelcomeButton = () => screen.findByRole('button', { name: 'Become a pa
 async function queueWriteOffline() {
   const user = await renderApp('partner');
   await navigateTo('VisitDetail', { visitId: fakeApi.state.visits[1].id });
-  await waitFor(async () => expect(await readAsyncStorage()).toContain('Noora Laine'));
+  await waitUntilStored('Noora Laine');
   await goOffline();
   await pressButton(user, 'Delete');
   await pressButton(user, 'Delete visit');
@@ -85,7 +86,7 @@ describe('sign-out', () => {
 
     await submitSignIn(user, getAccount(fakeApi.state, 'new-partner'));
 
-    await waitFor(async () => expect(await readAsyncStorage()).toContain('Mikael Lindholm'));
+    await waitUntilStored('Mikael Lindholm');
     expect(await readAsyncStorage()).not.toMatch(PARTNER_DATA_PATTERN);
     expect(screen.queryAllByText(PARTNER_DATA_PATTERN)).toEqual([]);
     expect(fakeApi.getRequests('DELETE /visits/:id')).toEqual([]);

@@ -11,11 +11,11 @@ import {
   navigateTo,
   notificationCenter,
   pressButton,
-  readAsyncStorage,
   renderApp,
   sendEvent,
   spendMinutesInBackground,
   tapNotification,
+  waitUntilStored,
 } from '../../../../dev/jest';
 import { signOut } from '../../profile/signOut';
 
@@ -153,7 +153,7 @@ describe('with permission denied', () => {
 
   test('a reminder shows inside the app, also offline', async () => {
     await renderApp('partner');
-    await waitFor(async () => expect(await readAsyncStorage()).toContain('"presenter":"app"'));
+    await waitUntilStored('"presenter":"app"');
     await goOffline();
 
     await spendMinutesInBackground(91);
