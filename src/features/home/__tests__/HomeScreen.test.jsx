@@ -31,7 +31,7 @@ test('the outcome alert opens its visit', async () => {
 
   await user.press(await screen.findByText('1 visit needs an outcome'));
 
-  expect(await screen.findByText('How did it go?')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Mark done' })).toBeOnTheScreen();
 });
 
 test('a new partner sees first steps instead of zeros', async () => {
