@@ -9,7 +9,7 @@ import { createState } from './fixtures.js';
 import { buildErrorReply, HttpError } from './replies.js';
 import { ROUTES } from './routes/index.js';
 
-function authorize(access, account) {
+function requireAccess(access, account) {
   if (access === 'public') return;
   if (!account) throw new HttpError(401, 'unauthenticated');
   if (access === 'partner' && account.agent?.status !== 'active') {
@@ -21,7 +21,7 @@ function computeReply({ access, handle }, state, { headers, params, query, body 
   const session = state.sessions.find(({ token }) => headers.authorization === `Bearer ${token}`);
   const account = state.accounts.find(({ id }) => id === session?.accountId);
   try {
-    authorize(access, account);
+    requireAccess(access, account);
     return handle({ state, session, account, agent: account?.agent, params, query, body });
   } catch (error) {
     if (error instanceof HttpError) return error.reply;

@@ -4,14 +4,14 @@ import seededLogins from '../../dev/accounts.json';
 import { createApiClient, operations } from './httpClient';
 
 // An account is `{ email, password, token, accountId, api }`, plus `agent` once it has registered.
-async function authenticate(path, { email, password }, deviceName) {
+async function requestToken(path, { email, password }, deviceName) {
   const { token, accountId } = await createApiClient().post(path, { email, password, deviceName });
   return { email, password, token, accountId, api: createApiClient(token) };
 }
 
 /** Returns `account` with a new session, as on a second phone. */
 export async function createSession(account, deviceName) {
-  return { ...account, ...(await authenticate('/auth/session', account, deviceName)) };
+  return { ...account, ...(await requestToken('/auth/session', account, deviceName)) };
 }
 
 /** Signs in to a seeded account, such as 'partner'. All tests share these, so only read them. */
@@ -22,7 +22,7 @@ export function signInSeededAccount(name) {
 /** Creates an account that has not registered as an agent. */
 export function createAccount() {
   const email = `agent-${randomUUID().slice(0, 8)}@doorfolio.example`;
-  return authenticate('/auth/accounts', { email, password: 'e2e-test-password' });
+  return requestToken('/auth/accounts', { email, password: 'e2e-test-password' });
 }
 
 /** Creates an `applied` agent. The city is unique, so no other test changes their Portfolio. */
