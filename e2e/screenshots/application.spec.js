@@ -109,18 +109,24 @@ test('Lesson after an error', async ({ openApp }) => {
   await captureScreen(page, 'lesson-error');
 });
 
-test('Activation request', async ({ openApp }) => {
+test('A failed activation request', async ({ openApp }) => {
   const trainee = await createTrainee({ fullName: 'Maria-Alexandra Vanhanen-Lindqvist' });
   await completeTraining(trainee);
   const page = await openApp(trainee, {
     beforeLoad: (newPage) => failRequests(newPage, '**/activation-requests'),
   });
   await expect(page.getByRole('button', { name: 'Send again' })).toBeVisible();
-  await captureScreen(page, 'application-activation-failed');
 
-  await page.unroute('**/activation-requests');
-  await clickButton(page, 'Send again');
+  await captureScreen(page, 'application-activation-failed');
+});
+
+test('Application Status when awaiting activation', async ({ openApp }) => {
+  const trainee = await createTrainee();
+  await completeTraining(trainee);
+  await trainee.api.post('/activation-requests');
+  const page = await openApp(trainee);
   await expect(page.getByText('awaiting activation')).toBeVisible();
+
   await captureScreen(page, 'application-awaiting-activation');
 });
 

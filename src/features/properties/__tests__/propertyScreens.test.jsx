@@ -135,6 +135,15 @@ describe('the Access Code button', () => {
   });
 });
 
+test('an assignment that ended without a lease is shown as withdrawn', async () => {
+  const [assignment] = fakeApi.state.assignments;
+  Object.assign(assignment, { state: 'ended', endedAt: assignment.reservedAt });
+
+  await openDetail(assignment.property);
+
+  expect(await screen.findByText(/withdrawn before a lease was signed/)).toBeOnTheScreen();
+});
+
 test('the address button copies the address with its city', async () => {
   const user = await openDetail(fakeApi.state.properties[0]);
 

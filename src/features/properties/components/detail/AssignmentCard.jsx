@@ -43,13 +43,15 @@ export default function AssignmentCard({ assignment }) {
   const details = assignment.leaseStart
     ? getLeaseDetails(assignment, t)
     : getReservationDetails(assignment, t);
+  const isWithdrawn = assignment.state === 'ended' && !assignment.leaseStart;
+  const keyPrefix = `assignments.card.${isWithdrawn ? 'withdrawn' : assignment.state}`;
 
   return (
     <Card>
       <Row
         leading={<IconTile {...STATE_ICONS[assignment.state]} />}
-        title={t(`assignments.card.${assignment.state}.title`)}
-        subtitle={t(`assignments.card.${assignment.state}.message`)}
+        title={t(`${keyPrefix}.title`)}
+        subtitle={t(`${keyPrefix}.message`)}
       />
       <View className="px-3 pb-3">
         <DetailList items={details} />
