@@ -29,7 +29,7 @@ test('a code pasted with spaces resets the password and signs in', async () => {
 
   await submitResetCode(user, ` ${code.slice(0, 3)} ${code.slice(3)} `);
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await screen.findByLabelText('Home')).toBeSelected();
   expect(getPartner().password).toBe('a-long-password');
 });
 
