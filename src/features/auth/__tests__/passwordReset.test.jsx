@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   fakeApi,
   fillFields,
+  findTab,
   getAccount,
   navigateTo,
   pressButton,
@@ -29,7 +30,7 @@ test('a code pasted with spaces resets the password and signs in', async () => {
 
   await submitResetCode(user, ` ${code.slice(0, 3)} ${code.slice(3)} `);
 
-  expect(await screen.findByLabelText('Home')).toBeSelected();
+  expect(await findTab('Home')).toBeSelected();
   expect(getPartner().password).toBe('a-long-password');
 });
 
