@@ -2,7 +2,6 @@ import './setUpQueryTimers';
 import './setUpRendering';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { timeoutManager } from '@tanstack/react-query';
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
@@ -53,8 +52,6 @@ beforeEach(() => {
 });
 
 afterAll(() => {
-  // The clock now moves back, and a throttled cache write would wait for it to catch up.
-  jest.spyOn(timeoutManager, 'setTimeout').mockReturnValue(0);
   jest.useRealTimers();
   fakeApi.close();
 });

@@ -13,6 +13,11 @@ timeoutManager.setTimeoutProvider({
   clearInterval,
 });
 
-// A throttled cache write waits until a time on the fake clock. Once the real clock is restored, it
-// would reschedule itself forever and keep Jest from exiting.
-afterAll(() => timeoutIds.forEach((timeoutId) => clearTimeout(timeoutId)));
+// A throttled cache write waits until a time on the fake clock. That clock moves back after each
+// test, so the write would reschedule itself forever and keep Jest from exiting.
+function clearQueryTimeouts() {
+  timeoutIds.splice(0).forEach((timeoutId) => clearTimeout(timeoutId));
+}
+
+beforeEach(clearQueryTimeouts);
+afterAll(clearQueryTimeouts);

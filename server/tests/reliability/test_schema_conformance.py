@@ -14,7 +14,6 @@ from tests.factories.training import create_training_module
 from tests.factories.visits import create_visit, get_time_from_now
 from tests.support.databases import SERVER_DIRECTORY
 
-EXECUTABLE = Path(sys.executable).with_name("schemathesis")
 CONFIG_TEMPLATE = Template(Path(__file__).with_name("schemathesis.toml").read_text())
 
 
@@ -42,7 +41,7 @@ async def run_schemathesis(lock_service, start_server, record_ids, tmp_path):
 
     def run_with_token(token, *arguments):
         command = [
-            *(EXECUTABLE, "run", SERVER_DIRECTORY / "openapi.json"),
+            *(sys.executable, "-m", "schemathesis.cli", "run", SERVER_DIRECTORY / "openapi.json"),
             *("--url", server.url, "--header", f"Authorization: Bearer {token}", *arguments),
         ]
         # A thread leaves the event loop to the lock simulator.
