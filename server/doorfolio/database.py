@@ -33,13 +33,18 @@ async def connect_to_database() -> "asyncpg.Connection[asyncpg.Record]":
 
 
 @cache
-def get_engine() -> AsyncEngine:
-    # pool_pre_ping would add three round trips to every request. Without it, the first statement on a
+def get_autocommit_engine() -> AsyncEngine:
+    """Return the engine for reads, which sends no BEGIN or COMMIT.
+
+    It owns the pool, because changing the isolation level costs time at each checkout and most requests read.
+    """
+    # pool_pre_ping would add round trips to every request. Without it, the first statement on a
     # dropped connection fails with 503 and SQLAlchemy replaces every connection in the pool.
     settings = get_database_settings()
     return create_async_engine(
         "postgresql+asyncpg://",
         async_creator=connect_to_database,
+        isolation_level="AUTOCOMMIT",
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=settings.database_timeout_seconds,
@@ -48,9 +53,9 @@ def get_engine() -> AsyncEngine:
 
 
 @cache
-def get_autocommit_engine() -> AsyncEngine:
-    """Return an engine that shares the pool of `get_engine` and sends no BEGIN or COMMIT."""
-    return get_engine().execution_options(isolation_level="AUTOCOMMIT")
+def get_engine() -> AsyncEngine:
+    """Return the engine for transactions. It shares the pool of `get_autocommit_engine`."""
+    return get_autocommit_engine().execution_options(isolation_level="READ COMMITTED")
 
 
 async def check_out_connection(db_session: AsyncSession) -> None:

@@ -10,7 +10,7 @@ from uuid import UUID
 
 from pydantic import Field, TypeAdapter
 from pydantic_core import from_json, to_json
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -47,7 +47,7 @@ class Page(Generic[ItemT]):
     next_cursor: str | None
 
 
-RowPage = Page[Row[*tuple[Any, ...]]]
+RowPage = Page[dict[str, Any]]
 
 
 class PageResponse(ResponseModel, Generic[ItemT]):
@@ -110,7 +110,9 @@ async def fetch_row_page(
     order_by: SortColumns,
     descending: bool,
 ) -> RowPage:
-    """Like `fetch_page`, but return read-only rows, which cost less to load than model instances."""
+    """Like `fetch_page`, but return dicts, which cost less to load and validate than model instances."""
     connection = await db_session.connection()
     result = await connection.execute(restrict_to_page(statement, query, order_by, descending))
-    return build_page(result.all(), query, order_by)
+    column_names = list(map(str, result.keys()))
+    page = build_page(result.all(), query, order_by)
+    return Page([dict(zip(column_names, row, strict=True)) for row in page.items], page.next_cursor)

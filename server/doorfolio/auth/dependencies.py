@@ -47,8 +47,8 @@ async def require_agent(caller: CurrentCaller) -> Agent:
     return caller.agent
 
 
-async def require_active_agent(caller: CurrentCaller) -> Agent:
-    agent = await require_agent(caller)
+async def require_active_agent(db_session: DbSession, credentials: SessionCredentials) -> Agent:
+    agent = await require_agent(await require_caller(db_session, credentials))
     if agent.status is not AgentStatus.ACTIVE:
         raise AgentNotActiveError(f"agent has status={agent.status}")
     return agent

@@ -16,8 +16,16 @@ class PropertyImage(TypedDict):
     full_url: str
 
 
+def build_base_url(photo_id: UUID) -> str:
+    return f"/media/photos/{photo_id!s}"
+
+
+def build_full_url(photo_id: UUID) -> str:
+    return f"{build_base_url(photo_id)}/full.webp"
+
+
 def build_property_image(photo_id: UUID) -> PropertyImage:
-    base_url = f"/media/photos/{photo_id}"
+    base_url = build_base_url(photo_id)
     return {
         "id": photo_id,
         "thumbnail_url": f"{base_url}/thumbnail.webp",

@@ -4,10 +4,11 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints, computed_field
+from typing_extensions import TypedDict
 
 from doorfolio.config import get_settings
 from doorfolio.fields import Amount, JsonDecimal, Name, Notes, Omittable, PositiveAmount, constrain_text
-from doorfolio.media.schemas import PropertyImage, build_property_image
+from doorfolio.media.schemas import PropertyImage, build_full_url, build_property_image
 from doorfolio.models.property import PropertyStatus
 from doorfolio.pagination import PageQuery, PageResponse
 from doorfolio.payouts.schedule import calculate_amount
@@ -96,7 +97,7 @@ class PropertyUpdate(RequestModel):
     status: Omittable[PropertyStatus] = None
 
 
-class EstimatedEarnings(ResponseModel):
+class EstimatedEarnings(TypedDict):
     """What a lease at the listed rent would pay at the current rates."""
 
     signing: JsonDecimal
@@ -126,7 +127,7 @@ class PublicProperty(ResponseModel):
 
     @computed_field
     def photos(self) -> list[str]:
-        return [build_property_image(photo_id)["full_url"] for photo_id in self.photo_ids]
+        return [build_full_url(photo_id) for photo_id in self.photo_ids]
 
     @computed_field
     def images(self) -> list[PropertyImage]:

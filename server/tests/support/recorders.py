@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager, contextmanager
 
 from sqlalchemy import event
 
-from doorfolio.database import connect_to_database, get_engine
+from doorfolio.database import connect_to_database, get_autocommit_engine
 from doorfolio.events.publisher import EVENT_CHANNEL, Event
 
 END_MARKER = "end"
@@ -35,7 +35,7 @@ def record_statements():
     def append_statement(statement, **_arguments):
         statements.append(statement)
 
-    engine = get_engine().sync_engine
+    engine = get_autocommit_engine().sync_engine
     event.listen(engine, "before_cursor_execute", append_statement, named=True)
     try:
         yield statements
