@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { daysInWeek } from 'date-fns/constants';
 import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import times from 'lodash/times';
 
 /** Returns the seven days from `weekStart`, each `{ date, visits }` with the visits that start on it. */
@@ -23,4 +24,12 @@ export function buildAgendaItems(days) {
         visit,
       })),
     ]);
+}
+
+/** Returns the index of the first heading from today onward if past days precede it, or null. */
+export function findFirstUpcomingDayIndex(items, now) {
+  const index = items.findIndex(
+    ({ type, day }) => type === 'heading' && day.date >= startOfDay(now),
+  );
+  return index > 0 ? index : null;
 }

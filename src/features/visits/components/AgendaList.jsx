@@ -9,7 +9,7 @@ import SectionHeader from '../../../components/SectionHeader';
 import { useNow } from '../../../hooks/useNow';
 import { useRefreshControl } from '../../../hooks/useRefreshControl';
 import { formatRelativeDay } from '../../../utils/dateFormat';
-import { buildAgendaItems } from '../agendaRules';
+import { buildAgendaItems, findFirstUpcomingDayIndex } from '../agendaRules';
 import FailedVisitCard from './FailedVisitCard';
 import FloatingButton from './FloatingButton';
 import OtherFailuresNotice from './OtherFailuresNotice';
@@ -41,7 +41,7 @@ function renderItem({ item }) {
 }
 
 /** The visits of `days` under their headings, or the empty state. Both offer New visit. */
-export default function AgendaList({ days, onRefresh, onShowDay, onNewVisit }) {
+export default function AgendaList({ days, now, onRefresh, onShowDay, onNewVisit }) {
   const { t } = useTranslation();
   const refreshControl = useRefreshControl(onRefresh);
 
@@ -70,6 +70,7 @@ export default function AgendaList({ days, onRefresh, onShowDay, onNewVisit }) {
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        initialScrollIndex={findFirstUpcomingDayIndex(items, now)}
         // The default anchoring would keep a notice that appears above the first row out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}

@@ -62,9 +62,10 @@ export default function AgendaScreen({ navigation }) {
       <QueryState query={query} skeleton={<AgendaSkeleton />}>
         {() => (
           <AgendaList
-            // Each range starts at the top of its own list.
+            // A new range must not inherit the scroll position of the previous one.
             key={`${view} ${shownDays[0].date.toISOString()}`}
             days={shownDays}
+            now={now}
             onRefresh={query.refetch}
             onShowDay={showDay}
             onNewVisit={openForm}
