@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from doorfolio.access_codes.lock_sync import revoke_code, schedule_lock_sync
+from doorfolio.access_codes.lock_sync import publish_code_changed, revoke_code, schedule_lock_sync
 from doorfolio.access_codes.locking import select_codes_for_update
 from doorfolio.access_codes.window import compute_valid_to
 from doorfolio.agents.locking import select_agent_for_update
@@ -84,8 +84,13 @@ async def revoke_expired_codes() -> None:
         .with_for_update(key_share=True, skip_locked=True)
     )
     async with open_db_session() as db_session:
-        await db_session.execute(
+        expired_codes = await db_session.scalars(
             update(AccessCode)
             .where(AccessCode.id.in_(expired_code_ids))
             .values(revoked_at=now, revocation_reason=RevocationReason.EXPIRED, lock_sync_due_at=now)
+            .returning(AccessCode)
         )
+        for code in expired_codes:
+            # A phone keeps a code until confirmed_valid_to, which is later if a shortening is unconfirmed.
+            if code.confirmed_valid_to is not None and code.confirmed_valid_to > now:
+                await publish_code_changed(db_session, code)
