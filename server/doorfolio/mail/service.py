@@ -1,7 +1,7 @@
 """A transactional outbox: a mail is sent only if its transaction commits, and then at least once."""
 
 from datetime import timedelta
-from smtplib import SMTPDataError, SMTPRecipientsRefused
+from smtplib import SMTPDataError, SMTPNotSupportedError, SMTPRecipientsRefused
 
 import structlog
 from anyio import CapacityLimiter, to_thread
@@ -37,7 +37,8 @@ async def send_queued_mail() -> None:
         while mail := await claim_due_mail():
             try:
                 await to_thread.run_sync(send_to_relay, mail)
-            except (SMTPRecipientsRefused, SMTPDataError) as error:
+            # smtplib raises SMTPNotSupportedError for a non-ASCII recipient if the relay lacks SMTPUTF8.
+            except (SMTPRecipientsRefused, SMTPDataError, SMTPNotSupportedError) as error:
                 await schedule_retry(mail, error)
             except OSError as error:
                 # The relay itself failed, so the remaining mail waits for the next run.

@@ -34,7 +34,9 @@ class RelayHandler(MailRecorder):
 
 @pytest.fixture
 def relay(override_settings):
-    controller = Controller(RelayHandler(), hostname="127.0.0.1", port=find_free_port())
+    controller = Controller(
+        RelayHandler(), hostname="127.0.0.1", port=find_free_port(), enable_SMTPUTF8=False
+    )
     controller.start()
     override_settings(smtp_port=controller.port)
     yield controller.handler
@@ -129,8 +131,9 @@ async def test_mail_claimed_by_a_terminated_worker_is_sent_after_the_claim_timeo
     assert [mail.to for mail in relay.messages] == [RECIPIENT]
 
 
-async def test_refused_recipient_does_not_delay_later_mail(relay):
-    await commit_mail(UNKNOWN_RECIPIENT)
+@pytest.mark.parametrize("refused_recipient", [UNKNOWN_RECIPIENT, "väinö@example.com"])
+async def test_refused_recipient_does_not_delay_later_mail(relay, refused_recipient):
+    await commit_mail(refused_recipient)
     await commit_mail(RECIPIENT)
 
     await send_queued_mail()
