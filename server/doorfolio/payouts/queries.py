@@ -18,7 +18,10 @@ SELECT_LINES = select(PayoutLine).options(
     .load_only(Property.title, Property.address_line)
 )
 SELECT_LINES_WITH_AGENT = SELECT_LINES.options(joinedload(PayoutLine.agent))
-LINE_ORDER: SortColumns = [PayoutLine.period, PayoutLine.due_date, PayoutLine.id]
+# Within a day the largest amount comes first, so a signing bonus precedes its monthly commission.
+AGENT_LINE_ORDER: SortColumns = [PayoutLine.period, PayoutLine.due_date, PayoutLine.amount, PayoutLine.id]
+# One day has too many lines of all agents to sort, so this is exactly the order of the indexes.
+OPERATIONS_LINE_ORDER: SortColumns = [PayoutLine.period, PayoutLine.due_date, PayoutLine.id]
 
 
 def build_line_conditions(agent_id: UUID | None, period: str | None) -> list[ColumnElement[bool]]:
@@ -34,7 +37,7 @@ async def list_agent_lines(
     db_session: AsyncSession, agent_id: UUID, query: PayoutLineQuery
 ) -> Page[PayoutLine]:
     statement = SELECT_LINES.where(*build_line_conditions(agent_id, query.period))
-    return await fetch_page(db_session, statement, query, order_by=LINE_ORDER, descending=True)
+    return await fetch_page(db_session, statement, query, order_by=AGENT_LINE_ORDER, descending=True)
 
 
 async def sum_agent_lines(db_session: AsyncSession, agent_id: UUID, period: str | None) -> list[PayoutTotal]:
@@ -55,8 +58,8 @@ async def sum_agent_lines(db_session: AsyncSession, agent_id: UUID, period: str 
 async def list_year_lines(db_session: AsyncSession, agent_id: UUID, year: int) -> Sequence[PayoutLine]:
     statement = SELECT_LINES.where(
         PayoutLine.agent_id == agent_id, PayoutLine.period.between(f"{year}-01", f"{year}-12")
-    )
-    return (await db_session.scalars(statement.order_by(*LINE_ORDER))).all()
+    ).order_by(PayoutLine.due_date, PayoutLine.amount.desc(), PayoutLine.id)
+    return (await db_session.scalars(statement)).all()
 
 
 async def list_all_lines(db_session: AsyncSession, query: OperationsPayoutLineQuery) -> Page[PayoutLine]:
@@ -65,4 +68,4 @@ async def list_all_lines(db_session: AsyncSession, query: OperationsPayoutLineQu
         statement = statement.where(PayoutLine.status == query.status)
     if query.assignment_id is not None:
         statement = statement.where(PayoutLine.assignment_id == query.assignment_id)
-    return await fetch_page(db_session, statement, query, order_by=LINE_ORDER, descending=True)
+    return await fetch_page(db_session, statement, query, order_by=OPERATIONS_LINE_ORDER, descending=True)

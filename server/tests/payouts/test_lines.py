@@ -68,6 +68,19 @@ async def test_pages_are_ordered_newest_first(agent_client, agent):
     assert [item["period"] for item in items] == ["2027-05", "2027-04", "2027-03"]
 
 
+async def test_lines_of_one_day_are_ordered_by_amount_across_pages(agent_client, agent):
+    for monthly_rent in (800, 1200, 600):
+        assignment = await create_leased_assignment(agent, monthly_rent=Decimal(monthly_rent))
+        for kind in ("monthly", "signing"):
+            await create_payout_line(assignment, kind=kind)
+
+    first_page = (await agent_client.get("/payout-lines", params={"limit": 2})).json()
+    response = await agent_client.get("/payout-lines", params={"cursor": first_page["nextCursor"]})
+
+    items = first_page["items"] + response.json()["items"]
+    assert [item["amount"] for item in items] == [600, 400, 300, 60, 40, 30]
+
+
 async def test_total_sums_the_rounded_lines_of_all_pages_by_status(agent_client, agent):
     for status in ("pending", "pending", "paid"):
         assignment = await create_leased_assignment(agent, monthly_rent=Decimal("642.50"))

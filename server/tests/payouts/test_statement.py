@@ -58,6 +58,15 @@ async def test_statement_holds_only_the_agents_lines_of_that_year_in_order(agent
     assert [row["Date"] for row in parse_rows(response) if row["Amount"]] == ["2027-01-01", "2027-12-31"]
 
 
+async def test_lines_of_one_day_are_ordered_by_amount(agent_client, agent):
+    for monthly_rent in (800, 1200, 600, 1000):
+        await create_payout_line(await create_leased_assignment(agent, monthly_rent=Decimal(monthly_rent)))
+
+    response = await agent_client.get("/payout-statements/2027")
+
+    assert [row["Amount"] for row in parse_rows(response)[:4]] == ["60.00", "50.00", "40.00", "30.00"]
+
+
 async def test_totals_sum_the_rounded_lines_per_currency(agent_client, agent):
     for currency in ("EUR", "EUR", "EUR", "SEK"):
         await create_payout_line(
