@@ -1,8 +1,9 @@
-"""The `doorfolio` command: operations tasks over the same services as the HTTP API."""
+"""The `doorfolio` command: runs the server, and operations tasks over the same services as the API."""
 
 import asyncio
 import json
-from collections.abc import Awaitable, Callable
+from collections.abc import Awaitable, Callable, Iterator
+from contextlib import contextmanager
 from typing import Annotated, TypeVar
 from uuid import UUID
 
@@ -19,6 +20,7 @@ from doorfolio.assignments.schemas import AssignmentUpdate
 from doorfolio.assignments.service import update_assignment
 from doorfolio.auth import api_keys
 from doorfolio.auth.accounts import find_account_for_update
+from doorfolio.config import get_settings
 from doorfolio.database import get_engine, open_db_session
 from doorfolio.errors import ApiError, NotFoundError
 from doorfolio.fields import Email, Name
@@ -28,6 +30,7 @@ from doorfolio.models.agent import Agent, AgentStatus
 from doorfolio.models.assignment import Assignment, AssignmentState
 from doorfolio.models.operations import AuditLogEntry
 from doorfolio.privacy import deletion
+from doorfolio.server import run_server
 
 ResultT = TypeVar("ResultT")
 DateOption = Annotated[str | None, typer.Option(metavar="YYYY-MM-DD")]
@@ -38,6 +41,18 @@ app = typer.Typer(help="Operate a Doorfolio server.", no_args_is_help=True, add_
 
 parse_email = TypeAdapter(Email).validate_python
 parse_name = TypeAdapter(Name).validate_python
+
+
+@contextmanager
+def exit_on_error() -> Iterator[None]:
+    """Report a violated rule, an invalid argument or an invalid setting in one line, with exit status 1."""
+    try:
+        yield
+    except ApiError as error:
+        raise SystemExit(f"{error.code}: {error.detail}") from error
+    except ValidationError as error:
+        messages = (": ".join([*map(str, item["loc"]), item["msg"]]) for item in error.errors())
+        raise SystemExit(f"validation_failed: {'; '.join(messages)}") from error
 
 
 def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
@@ -53,13 +68,8 @@ def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) 
             await get_engine().dispose()
 
     configure_logging("WARNING")
-    try:
+    with exit_on_error():
         return asyncio.run(run_operation())
-    except ApiError as error:
-        raise SystemExit(f"{error.code}: {error.detail}") from error
-    except ValidationError as error:
-        messages = (": ".join([*map(str, item["loc"]), item["msg"]]) for item in error.errors())
-        raise SystemExit(f"validation_failed: {'; '.join(messages)}") from error
 
 
 def record_change(db_session: AsyncSession, action: str, **payload: object) -> None:
@@ -80,6 +90,19 @@ def print_agent(agent: Agent) -> None:
 
 def print_assignment(assignment: Assignment) -> None:
     print_row(assignment.id, assignment.property.address_line, assignment.state)
+
+
+@app.command("serve")
+def serve_api(
+    host: str = "127.0.0.1",
+    port: int = 8000,
+    worker_count: Annotated[int, typer.Option("--workers", min=1)] = 1,
+    reload: Annotated[bool, typer.Option("--reload", help="Restart when a source file changes.")] = False,
+) -> None:
+    """Serve the API and the event socket, and run the periodic jobs."""
+    with exit_on_error():
+        get_settings()
+    run_server(host=host, port=port, worker_count=worker_count, reload=reload)
 
 
 @app.command()

@@ -119,7 +119,7 @@ async def operations_client(app):
 
 @pytest.fixture
 async def start_server(tmp_path):
-    """Start uvicorn on the test database: `server = await start_server(worker_count=2, SMTP_PORT="2525")`."""
+    """Serve the test database: `server = await start_server(worker_count=2, SMTP_PORT="2525")`."""
     async with AsyncExitStack() as stack:
 
         async def start_live_server(worker_count=1, **environment):

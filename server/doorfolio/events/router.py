@@ -3,9 +3,6 @@
 The client sends `{token}`. The server replies `{type: "ready"}`, then sends `{type, id}` for each change,
 `{type: "resync"}` after lost events and `{type: "heartbeat"}` while idle. A close code is 4000 plus the
 equivalent HTTP status.
-
-Run uvicorn with `--ws-per-message-deflate false --ws-max-size 4096`: compression doubles the memory of each
-socket, and by default an anonymous client can make a worker buffer a message of 16 MB.
 """
 
 import asyncio

@@ -242,3 +242,10 @@ async def test_oversized_message_closes_with_1009(open_socket):
     await socket.send("x" * 4097)
 
     assert await receive_close_code(socket) == 1009
+
+
+async def test_offer_of_compression_is_declined(open_socket):
+    socket = await open_socket()
+
+    assert "permessage-deflate" in socket.request.headers["Sec-WebSocket-Extensions"]
+    assert "Sec-WebSocket-Extensions" not in socket.response.headers

@@ -20,7 +20,7 @@ def find_free_port():
 
 @dataclass
 class LiveServer:
-    """A uvicorn process that serves the application, with its scheduler and event listener."""
+    """A `doorfolio serve` process, with its scheduler and event listener."""
 
     log_path: Path
     port: int
@@ -36,11 +36,8 @@ class LiveServer:
     async def start(self, worker_count, environment):
         with self.log_path.open("w") as log_file:
             self.process = await asyncio.create_subprocess_exec(
-                *(sys.executable, "-m", "uvicorn", "--factory", "doorfolio.main:create_app"),
+                *(sys.executable, "-m", "doorfolio", "serve"),
                 *("--port", str(self.port), "--workers", str(worker_count)),
-                *("--ws-per-message-deflate", "false", "--ws-max-size", "4096"),
-                # On a loaded machine a worker can need longer than the default 5 s to import the application.
-                *("--timeout-worker-healthcheck", str(STARTUP_TIMEOUT_SECONDS)),
                 env=os.environ | environment,
                 stdout=log_file,
                 stderr=log_file,
