@@ -1,6 +1,9 @@
 """Failures injected into a running server. Its clients retry as the app's queue does."""
 
 import asyncio
+import os
+import re
+import signal
 from contextlib import asynccontextmanager, suppress
 from uuid import uuid4
 
@@ -99,6 +102,18 @@ async def test_each_write_is_applied_once_when_the_worker_is_killed(start_server
         await server.start(worker_count=1, environment={})
 
     await assert_each_write_applied_once(writers)
+
+
+async def test_killed_workers_are_replaced(start_server):
+    server = await start_server(worker_count=2)
+    first_pid, second_pid = re.findall(r"Started server process \[(\d+)\]", server.log_path.read_text())
+
+    os.kill(int(first_pid), signal.SIGKILL)
+    os.kill(int(second_pid), signal.SIGKILL)
+    async with server.build_client() as client:
+        response = await client.get("/health")
+
+    assert response.status_code == 200
 
 
 async def test_each_write_is_applied_once_when_every_connection_is_dropped(
