@@ -1,4 +1,3 @@
-import httpx
 from sqlalchemy import text
 
 from doorfolio.database import open_db_session
@@ -81,7 +80,7 @@ async def test_digits_reach_no_table(agent_client, visit, lock_service):
 async def test_digits_reach_no_server_log(agent, visit, lock_service, start_server):
     server = await start_server(LOG_LEVEL="DEBUG")
 
-    async with httpx.AsyncClient(base_url=server.url, headers=await create_auth_headers(agent)) as client:
+    async with server.build_client(await create_auth_headers(agent)) as client:
         await run_code_lifecycle(client, visit, lock_service)
     await server.stop()
 

@@ -109,7 +109,7 @@ async def test_no_database_connection_is_held_while_the_lock_service_hangs(
 async def test_code_of_a_killed_worker_is_revoked(agent, visit, lock_service, start_server, time_machine):
     server = await start_server()
     async with (
-        httpx.AsyncClient(base_url=server.url, headers=await create_auth_headers(agent)) as client,
+        server.build_client(await create_auth_headers(agent)) as client,
         lock_service.hold_request(request_code(client, visit), next_code=DIGITS) as request,
     ):
         server.process.kill()

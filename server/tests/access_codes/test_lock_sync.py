@@ -1,7 +1,6 @@
 import asyncio
 from datetime import timedelta
 
-import httpx
 import pytest
 
 from doorfolio.access_codes import lock_sync
@@ -62,7 +61,7 @@ async def test_revocation_survives_a_restart_while_the_lock_service_is_down(
 ):
     await lock_service.set_behavior("fail")
     server = await start_server()
-    async with httpx.AsyncClient(base_url=server.url, headers=await create_auth_headers(agent)) as client:
+    async with server.build_client(await create_auth_headers(agent)) as client:
         await patch_visit(client, visit, status="cancelled")
     await server.stop()
 

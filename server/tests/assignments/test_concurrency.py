@@ -1,7 +1,6 @@
 import asyncio
 from collections import Counter
 
-import httpx
 import pytest
 
 from doorfolio.models.assignment import Assignment
@@ -16,7 +15,7 @@ async def reserve_concurrently(start_server):
     server = await start_server(worker_count=2, DATABASE_TIMEOUT_SECONDS="60")
 
     async def send_reservations(reservations):
-        async with httpx.AsyncClient(base_url=server.url, timeout=60) as client:
+        async with server.build_client() as client:
             # Fills the connection pools. Otherwise one reservation finishes while the others still connect.
             await asyncio.gather(*(client.get("/health") for _ in range(50)))
             requests = [

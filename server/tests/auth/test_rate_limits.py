@@ -1,8 +1,6 @@
 import asyncio
 from datetime import timedelta
 
-import httpx
-
 from doorfolio.auth.accounts import PASSWORD_ATTEMPT_LIMIT
 from doorfolio.auth.rate_limits import delete_expired_rate_limit_counters
 from doorfolio.clock import get_current_time
@@ -37,7 +35,7 @@ async def test_address_limit_is_shared_by_all_workers(start_server):
     server = await start_server(worker_count=2, AUTH_REQUESTS_PER_MINUTE="5")
     account = await create_account()
 
-    async with httpx.AsyncClient(base_url=server.url, timeout=30) as client:
+    async with server.build_client() as client:
         responses = await asyncio.gather(*(sign_in(client, account) for _ in range(30)))
 
     assert sorted(response.status_code for response in responses) == [201] * 5 + [429] * 25

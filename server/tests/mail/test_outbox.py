@@ -1,7 +1,6 @@
 import asyncio
 from contextlib import suppress
 
-import httpx
 import pytest
 from aiosmtpd.controller import Controller
 
@@ -182,7 +181,7 @@ async def test_request_succeeds_while_the_relay_hangs(unanswered_connections, st
     server = await start_server(SMTP_TIMEOUT_SECONDS="600")
     headers = build_auth_headers(await create_token((await create_account()).id))
 
-    async with httpx.AsyncClient(base_url=server.url, headers=headers, timeout=60) as client:
+    async with server.build_client(headers) as client:
         response = await client.post("/agents", json=REGISTRATION)
     (await asyncio.wait_for(unanswered_connections.get(), timeout=60)).close()
 
