@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import path from 'node:path';
 
+import { execa } from 'execa';
 import { renderUnicodeCompact } from 'uqr';
 
 import logins from './accounts.json' with { type: 'json' };
@@ -9,13 +10,9 @@ import {
   DEVELOPMENT_DATABASE_URL,
   getLoopbackUrl,
 } from './backend/environment.js';
-import {
-  defineBackendServices,
-  runDatabaseCommand,
-  runServerCommand,
-} from './backend/processes.js';
+import { defineBackendServices, runDatabaseCommand } from './backend/processes.js';
 import { defineExpoServices, getExpoGoUrl } from './expo.js';
-import { BUILD_DIRECTORY, ROOT_DIRECTORY } from './paths.js';
+import { BUILD_DIRECTORY, getServerExecutablePath, ROOT_DIRECTORY } from './paths.js';
 import { checkPortsAreFree, ports } from './ports.js';
 import { startServices } from './services.js';
 
@@ -107,7 +104,10 @@ async function resetDatabase() {
 }
 
 async function runOperationsCli(args) {
-  console.log(await runServerCommand(['doorfolio', ...args], env));
+  // The process inherits the terminal, because delete-account reads a confirmation from stdin.
+  const options = { env, stdio: 'inherit', reject: false };
+  const { exitCode = 1 } = await execa(getServerExecutablePath('doorfolio'), args, options);
+  process.exitCode = exitCode;
 }
 
 const COMMANDS = {
