@@ -68,8 +68,9 @@ export function buildProperty({ rent = 1200, ...fields }) {
     addressLine: 'Fleminginkatu 12 A 7',
     district: 'Kallio',
     city: 'Helsinki',
-    lat: 60.1856,
-    lng: 24.9527,
+    // Inside the bounds of the bundled tile archive.
+    lat: 60.167,
+    lng: 24.9462,
     rooms: 2,
     areaSqm: 48,
     rent,
