@@ -5,16 +5,13 @@ import {
   completeTraining,
   createAccount,
   createApplicant,
-  createPartner,
-  createProperty,
+  createPartnerWithVisit,
   createTrainee,
-  createVisit,
   expect,
   failRequests,
   fillFields,
   openTab,
   readAsyncStorage,
-  reserveProperty,
   setAgentStatus,
   test,
   waitUntilStored,
@@ -97,13 +94,10 @@ test('a rejected applicant sees the reason', async ({ openApp }) => {
 });
 
 test('a suspended partner loses the partner screens and their cached data', async ({ openApp }) => {
-  const partner = await createPartner();
-  const property = await createProperty(partner);
-  await reserveProperty(partner, property);
-  const { prospectName } = await createVisit(partner, property);
+  const { partner, property, visit } = await createPartnerWithVisit();
   const page = await openApp(partner);
   await openTab(page, 'Agenda');
-  await waitUntilStored(page, prospectName);
+  await waitUntilStored(page, visit.prospectName);
 
   await setAgentStatus(partner, 'suspended');
   await page.reload();

@@ -6,7 +6,7 @@ export { captureScreen } from './captureScreen';
 export * from './earningsSteps';
 export { test } from './fixtures';
 export * from './homeSteps';
-export { createApiClient, operations } from './httpClient';
+export { operations } from './httpClient';
 export { failRequests, goOffline, goOnline, pauseRequests } from './network';
 export * from './propertySteps';
 export * from './records';
