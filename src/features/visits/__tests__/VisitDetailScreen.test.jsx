@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { addVisit, fakeApi, navigateTo, renderApp } from '../../../../dev/jest';
+import { addVisit, fakeApi, navigateTo, renderApp, tapNotification } from '../../../../dev/jest';
 
 beforeEach(() => {
   fakeApi.state.visits = [];
@@ -102,4 +102,15 @@ test('Book again opens the form with the same prospect', async () => {
   await user.press(screen.getByRole('button', { name: 'Book again' }));
 
   expect(await screen.findByLabelText('Prospect name')).toHaveDisplayValue('Elias Virtanen');
+});
+
+test("a tap on another visit's reminder closes the open confirmation", async () => {
+  const otherVisit = addVisit(fakeApi.state, { startsInMinutes: 30, prospectName: 'Noora Laine' });
+  const { user } = await openVisit({ startsInMinutes: -5 });
+  await user.press(screen.getByRole('button', { name: 'Cancel visit' }));
+  await screen.findByText('Cancel this visit?');
+
+  await act(() => tapNotification({ content: { data: { visitId: otherVisit.id } } }));
+
+  await waitFor(() => expect(screen.queryByText('Cancel this visit?')).toBeNull());
 });

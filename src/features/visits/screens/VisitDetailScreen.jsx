@@ -32,6 +32,7 @@ export default function VisitDetailScreen({ navigation, route }) {
     </Skeleton>
   );
 
+  // A tapped reminder changes visitId on this screen. The key closes the previous visit's sheets.
   return (
     <Screen
       title={t('visits.detail.title')}
@@ -40,7 +41,11 @@ export default function VisitDetailScreen({ navigation, route }) {
     >
       <QueryState query={visitQuery} skeleton={skeleton}>
         {(visit) =>
-          visit ? <VisitDetails visit={visit} onRefresh={visitQuery.refetch} /> : <MissingVisit />
+          visit ? (
+            <VisitDetails key={visitId} visit={visit} onRefresh={visitQuery.refetch} />
+          ) : (
+            <MissingVisit />
+          )
         }
       </QueryState>
     </Screen>
