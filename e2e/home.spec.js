@@ -109,7 +109,6 @@ test("at midnight tomorrow's visits become today's", async ({ openApp }) => {
   await createVisit(partner, property, { start: addHours(midnight, 11) });
   const page = await openApp(partner, ADJUSTABLE_CLOCK);
   await expect(getNextVisitCard(page)).toContainText('Tomorrow');
-  await page.waitForLoadState('networkidle');
   // A response's Date header would set the app's clock back to the server's.
   await goOffline(page);
 

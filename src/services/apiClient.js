@@ -21,8 +21,18 @@ function addAuthorizationHeader(config) {
   return config;
 }
 
+function addRequestTime(config) {
+  config.sentAt = Date.now();
+  return config;
+}
+
+function synchronizeClock({ config, headers }) {
+  // A response that waited while the app was suspended has an outdated Date header.
+  if (Date.now() - config.sentAt <= REQUEST_TIMEOUT_MS) recordServerTime(headers.date);
+}
+
 function handleResponse(response) {
-  recordServerTime(response.headers.date);
+  synchronizeClock(response);
   return response;
 }
 
@@ -32,7 +42,7 @@ async function handleFailure({ config, message, response }) {
     throw new ApiError(null, { code: 'network_error', detail: message });
   }
 
-  recordServerTime(response.headers.date);
+  synchronizeClock(response);
   // A proxy's error page is not JSON.
   const error = new ApiError(response.status, isPlainObject(response.data) ? response.data : {});
 
@@ -46,6 +56,7 @@ async function handleFailure({ config, message, response }) {
 
 // Synchronous, so a request always carries the token of the session that made it.
 apiClient.interceptors.request.use(addAuthorizationHeader, null, { synchronous: true });
+apiClient.interceptors.request.use(addRequestTime, null, { synchronous: true });
 apiClient.interceptors.response.use(handleResponse, handleFailure);
 
 export function setApiUrl(apiUrl) {
