@@ -1,8 +1,13 @@
+import { Mutex } from 'async-mutex';
 import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
 
 import { partnerKeys } from '../../config/queryKeys';
 import { fetchVisit } from '../../services/visitService';
 import { replaceVisit } from './visitList';
+
+// Takes a visit id, which memoize uses as the cache key.
+const getRefetchMutex = memoize(() => new Mutex());
 
 /** Returns the latest version of `visitId` that the server has sent, or undefined. */
 export function getCachedVisit(queryClient, visitId) {
@@ -34,6 +39,9 @@ export async function setCachedVisit(queryClient, visitId, visit) {
 }
 
 /** Refreshes one visit of the cached lists, without fetching a whole list. */
-export async function refetchVisit(queryClient, visitId) {
-  await setCachedVisit(queryClient, visitId, await fetchVisit(visitId));
+export function refetchVisit(queryClient, visitId) {
+  // A deleted visit has no version to compare, so its responses must apply in request order.
+  return getRefetchMutex(visitId).runExclusive(async () => {
+    await setCachedVisit(queryClient, visitId, await fetchVisit(visitId));
+  });
 }
