@@ -78,7 +78,7 @@ async function startWithServer() {
   await checkPortsAreFree(Object.keys(ports));
   console.log(await runDatabaseCommand('prepare', env));
 
-  const apiArgs = [`--host=${apiHost}`, '--reload', '--reload-dir=doorfolio'];
+  const apiArgs = [`--host=${apiHost}`, '--reload'];
   await runUntilStopped(defineBackendServices({ env, ports, apiArgs }), {
     'Lock simulator': getLoopbackUrl(ports.lockSimulator),
     'Sent mail': `${getLoopbackUrl(ports.mailSink)}/messages`,

@@ -12,7 +12,7 @@ from sqlalchemy import make_url
 
 from dev.seed.paths import SERVER_DIRECTORY
 from dev.seed.sample_data import seed_if_empty
-from doorfolio.cli import run_in_transaction
+from doorfolio.cli import exit_on_error, run_in_transaction
 from doorfolio.config import get_database_settings
 
 # Marks the databases that `drop` may delete, because DATABASE_URL can be left over from another project.
@@ -25,7 +25,8 @@ app = typer.Typer(help=__doc__, no_args_is_help=True, add_completion=False, pret
 
 
 def get_database_name() -> str:
-    database_name = make_url(get_database_settings().database_url).database
+    with exit_on_error():
+        database_name = make_url(get_database_settings().database_url).database
     if not database_name:
         raise SystemExit("DATABASE_URL must name a database, as in postgresql://localhost/doorfolio_dev")
     return database_name
