@@ -4,11 +4,7 @@ import { useEffect, useState } from 'react';
 
 import { createQueryClient } from '../config/queryClient';
 import { createPersistOptions } from '../config/queryPersistence';
-import { useSessionStore } from '../stores/sessionStore';
-
-function isSignedInAs(accountId) {
-  return useSessionStore.getState().accountId === accountId;
-}
+import { isSignedInAs } from '../stores/sessionStore';
 
 function createAccountStorage(accountId) {
   return {

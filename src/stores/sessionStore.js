@@ -12,6 +12,10 @@ export const useSessionStore = create(() => ({
   endReason: null,
 }));
 
+export function isSignedInAs(accountId) {
+  return useSessionStore.getState().accountId === accountId;
+}
+
 // The iOS keychain survives a reinstall and AsyncStorage does not.
 async function deleteSessionOfPreviousInstall(secureStore) {
   if (await AsyncStorage.getItem(storageKeys.installMarker())) return;

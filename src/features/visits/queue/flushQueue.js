@@ -5,7 +5,7 @@ import { storeQueryCache } from '../../../config/queryPersistence';
 import { ignoreNotFound } from '../../../services/apiClient';
 import ApiError from '../../../services/ApiError';
 import { createVisit, deleteVisit, updateVisit } from '../../../services/visitService';
-import { useSessionStore } from '../../../stores/sessionStore';
+import { isSignedInAs } from '../../../stores/sessionStore';
 import { refetchVisit, setCachedVisit } from '../visitCache';
 import { completeWrite, failWrite, findNextWrite, isCancellation } from './queueRules';
 import { loadWrites, updateWrites } from './queueStore';
@@ -30,22 +30,18 @@ function isRefusal(error) {
   return error instanceof ApiError && !error.isTransient && !isAuthorizationError;
 }
 
-function isSignedIn(accountId) {
-  return useSessionStore.getState().accountId === accountId;
-}
-
 async function recordSuccess(accountId, queryClient, write, savedVisit) {
   // The write leaves the queue only once the stored cache has its result. Otherwise a restart
   // without a connection would show the visit as it was before.
   await setCachedVisit(queryClient, write.visit.id, savedVisit);
-  if (isSignedIn(accountId)) await storeQueryCache(accountId, queryClient);
+  if (isSignedInAs(accountId)) await storeQueryCache(accountId, queryClient);
   return updateWrites(accountId, (writes) => completeWrite(writes, write, savedVisit));
 }
 
 async function recordRefusal(accountId, queryClient, write, error) {
   // The agent resolves the failure against the server's current visits and versions.
   for (const visitId of compact([write.visit.id, error.body.conflictingVisitId])) {
-    if (isSignedIn(accountId)) await refetchVisit(queryClient, visitId);
+    if (isSignedInAs(accountId)) await refetchVisit(queryClient, visitId);
   }
   const refusal = { ...error.body, code: error.code };
   return updateWrites(accountId, (writes) => failWrite(writes, write, refusal));
@@ -68,7 +64,7 @@ async function sendWrite(accountId, queryClient, write) {
 export function flushQueue(accountId, queryClient) {
   return flushMutex.runExclusive(async () => {
     let write = findNextWrite(await loadWrites(accountId));
-    while (write && isSignedIn(accountId)) {
+    while (write && isSignedInAs(accountId)) {
       write = findNextWrite(await sendWrite(accountId, queryClient, write));
     }
   });

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import BackButton from '../../../components/BackButton';
 import EmptyState from '../../../components/EmptyState';
+import FormSkeleton from '../../../components/FormSkeleton';
 import QueryState from '../../../components/QueryState';
 import Screen from '../../../components/Screen';
 import { isVisitableAssignment } from '../../assignments/assignmentRules';
 import { useAssignments } from '../../assignments/hooks/useAssignments';
 import MissingVisit from '../components/MissingVisit';
 import VisitForm from '../components/VisitForm';
-import VisitFormSkeleton from '../components/VisitFormSkeleton';
 import VisitNotesForm from '../components/VisitNotesForm';
 import { useVisit } from '../hooks/useVisit';
 import { isNotesOnly } from '../visitFormRules';
@@ -53,7 +53,7 @@ export default function VisitFormScreen({ navigation, route: { params = {} } }) 
     >
       <QueryState
         query={assignmentsQuery.data ? visitQuery : assignmentsQuery}
-        skeleton={<VisitFormSkeleton />}
+        skeleton={<FormSkeleton fieldCount={5} />}
       >
         {() => (params.visitId ? <MissingVisit /> : noPropertyState)}
       </QueryState>
