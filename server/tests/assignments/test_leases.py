@@ -195,3 +195,27 @@ async def test_end_that_changes_only_the_projection_publishes_a_payout_event(
         await operations_client.patch(assignment_url, json={"state": "ended"})
 
     assert EventType.PAYOUT_CHANGED in [event.type for event in events]
+
+
+@pytest.mark.parametrize(
+    ("lease_start", "lease_end", "expected_status_code"),
+    [
+        pytest.param(date(2027, 3, 15), "2027-07-21", 409, id="ends_tomorrow"),
+        pytest.param(date(2027, 9, 1), "2027-10-01", 409, id="starts_later"),
+        pytest.param(date(2027, 3, 15), "2027-07-20", 200, id="ends_today"),
+        pytest.param(date(2027, 9, 1), "2027-09-01", 200, id="never_starts"),
+    ],
+)
+async def test_property_is_published_again_only_once_its_lease_is_over(
+    operations_client, agent, lease_start, lease_end, expected_status_code
+):
+    assignment = await create_leased_assignment(agent, start_date=lease_start, end_date=date(2028, 3, 14))
+    await operations_client.patch(
+        f"/operations/assignments/{assignment.id}", json={"state": "ended", "leaseEnd": lease_end}
+    )
+
+    response = await operations_client.patch(
+        f"/operations/properties/{assignment.property_id}", json={"status": "available"}
+    )
+
+    assert response.status_code == expected_status_code
