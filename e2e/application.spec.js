@@ -66,7 +66,7 @@ test('a failed activation request is sent again at the next start', async ({ ope
 test("a module opens the server's lesson inside the app", async ({ openApp }) => {
   const page = await openApp(await createTrainee());
 
-  await clickButton(page, 'Module 1');
+  await clickButton(page, 'Read module 1');
 
   await expect(page.frameLocator('iframe').getByRole('heading', { level: 1 })).toHaveText(
     'How exclusivity works',

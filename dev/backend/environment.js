@@ -16,7 +16,7 @@ export function createServerEnvironment({ databaseUrl, mediaDirectory, ports, ti
     MAIL_FROM: 'Doorfolio <no-reply@doorfolio.example>',
     MEDIA_DIRECTORY: mediaDirectory,
     OPERATIONS_EMAIL: 'operations@doorfolio.example',
-    OPERATIONS_PHONE: '+358912345678',
+    OPERATIONS_PHONE: '+358 9 12345678',
     SMTP_HOST: '127.0.0.1',
     SMTP_PORT: String(ports.smtp),
     SMTP_STARTTLS: 'false',

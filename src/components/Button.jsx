@@ -9,7 +9,7 @@ const VARIANTS = {
   secondary: { className: 'border border-border bg-surface', color: 'foreground' },
   destructive: { className: 'bg-destructive', color: 'on-primary' },
   text: { className: '', color: 'link' },
-  destructiveText: { className: '', color: 'danger' },
+  destructiveText: { className: '', color: 'error' },
   onBrandText: { className: '', color: 'on-primary' },
 };
 

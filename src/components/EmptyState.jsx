@@ -1,19 +1,17 @@
 import { View } from 'react-native';
 
-import { TONES } from '../styles/theme';
+import { useIsShort } from '../hooks/useIsShort';
 import Button from './Button';
-import Icon from './Icon';
+import StateIcon from './StateIcon';
 import Text from './Text';
 
 /** An icon, the reason and a next step. `action` holds the props of its Button. */
 export default function EmptyState({ icon, tone = 'success', title, message, action }) {
-  const { fillClassName, color } = TONES[tone];
+  const isShort = useIsShort();
 
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-6">
-      <View className={`mb-2 h-24 w-24 items-center justify-center rounded-full ${fillClassName}`}>
-        <Icon name={icon} size={44} color={color} />
-      </View>
+    <View className={`grow items-center justify-center gap-2 ${isShort ? 'px-4' : 'p-6'}`}>
+      <StateIcon icon={icon} tone={tone} />
       <Text role="heading" aria-level={2} variant="heading" className="text-center">
         {title}
       </Text>

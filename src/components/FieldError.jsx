@@ -4,7 +4,7 @@ import Text from './Text';
 export default function FieldError({ message }) {
   return (
     <LiveRegion announcement={message}>
-      <Text role="alert" variant="caption" color="danger">
+      <Text role="alert" variant="caption" color="error">
         {message}
       </Text>
     </LiveRegion>

@@ -4,7 +4,7 @@ import Icon from './Icon';
 
 // The padding compensates for the border's width, so the content does not move between states.
 function getBorderClassName({ isInvalid, isFocused }) {
-  if (isInvalid) return 'border-2 border-danger p-0';
+  if (isInvalid) return 'border-2 border-error p-0';
   if (isFocused) return 'border-2 border-link p-0';
   return 'border border-input-border p-px';
 }

@@ -21,7 +21,7 @@ export default function RowWithAction({ action, ...rowProps }) {
         aria-busy={isBusy}
         disabled={isBusy}
         onPress={onPress}
-        className={`max-w-[34%] justify-center pr-4 active:opacity-60 ${isBusy ? 'opacity-40' : 'opacity-100'}`}
+        className={`max-w-[42%] justify-center pr-4 active:opacity-60 ${isBusy ? 'opacity-40' : 'opacity-100'}`}
       >
         <Text variant="label" color={color} maxFontSizeMultiplier={1.2} className="text-right">
           {label}

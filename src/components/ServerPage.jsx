@@ -1,5 +1,6 @@
 import times from 'lodash/times';
 import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useNativeModules } from '../contexts/NativeModulesContext';
 import { useServerPage } from '../hooks/useServerPage';
@@ -35,12 +36,17 @@ function PageSkeleton() {
 
 /** Shows the server's HTML page at `path`. It runs no script, and its links open in other apps. */
 export default function ServerPage({ path, label }) {
+  const { t } = useTranslation();
   const { WebView } = useNativeModules();
   const colors = useThemeColors();
   const pageQuery = useServerPage(path);
 
   return (
-    <QueryState query={pageQuery} skeleton={<PageSkeleton />}>
+    <QueryState
+      query={pageQuery}
+      errorTitle={t('common.pageLoadFailed')}
+      skeleton={<PageSkeleton />}
+    >
       {(html) => (
         <WebView
           aria-label={label}

@@ -98,11 +98,11 @@ export default function SheetPanel({ isVisible, progress, title, footer, onClose
           <ScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            contentContainerClassName="gap-3 px-5 pb-4"
+            contentContainerClassName={`gap-3 px-5 ${footer ? 'pb-1' : 'pb-4'}`}
           >
             {children}
           </ScrollView>
-          {footer && <View className="gap-3 px-5 pb-3">{footer}</View>}
+          {footer && <View className="gap-3 px-5 py-3">{footer}</View>}
         </View>
       </Animated.View>
     </KeyboardAvoider>

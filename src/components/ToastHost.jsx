@@ -6,11 +6,12 @@ import { SHADOWS } from '../styles/theme';
 import IconTile from './IconTile';
 import Text from './Text';
 
-const TOP_MARGIN = 4;
+// Clears the header, so that Back and Close stay reachable.
+const TOP_MARGIN = 64;
 
 function ToastCard({ icon, tone, toast }) {
   return (
-    <View aria-hidden={!toast.isVisible} className="w-full px-4">
+    <View aria-hidden={!toast.isVisible} className="w-full px-2">
       <Pressable
         role="alert"
         disabled={!toast.isVisible}
@@ -19,7 +20,7 @@ function ToastCard({ icon, tone, toast }) {
           toast.onPress();
         }}
         style={SHADOWS.floating}
-        className="flex-row items-center gap-3 rounded-card border border-border bg-surface p-2.5"
+        className="flex-row items-center gap-3 rounded-card border border-border bg-raised p-2.5"
       >
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1">

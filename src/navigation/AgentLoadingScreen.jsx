@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import QueryState from '../components/QueryState';
 import Screen from '../components/Screen';
 import ScreenFooter from '../components/ScreenFooter';
-import ScreenScrollView from '../components/ScreenScrollView';
 import Skeleton from '../components/Skeleton';
 import SkeletonRows from '../components/SkeletonRows';
 import SignOutButton from '../features/profile/components/SignOutButton';
@@ -12,7 +12,7 @@ import SignOutButton from '../features/profile/components/SignOutButton';
 export default function AgentLoadingScreen({ agentQuery }) {
   const { t } = useTranslation();
   const skeleton = (
-    <Skeleton className="gap-3">
+    <Skeleton>
       <SkeletonRows rowCount={2} leadingClassName="h-16 w-16" />
       <SkeletonRows rowCount={3} />
     </Skeleton>
@@ -20,9 +20,13 @@ export default function AgentLoadingScreen({ agentQuery }) {
 
   return (
     <Screen title={t('common.appName')} leading={null}>
-      <ScreenScrollView>
-        <QueryState query={agentQuery} skeleton={skeleton} />
-      </ScreenScrollView>
+      <View className="flex-1">
+        <QueryState
+          query={agentQuery}
+          errorTitle={t('common.accountLoadFailed')}
+          skeleton={skeleton}
+        />
+      </View>
       {(agentQuery.isPaused || agentQuery.failureCount > 0) && (
         <ScreenFooter>
           <SignOutButton />

@@ -3,6 +3,7 @@ import { Platform, Pressable, View } from 'react-native';
 
 import Icon from '../components/Icon';
 import Text from '../components/Text';
+import { useIsNarrow } from '../hooks/useIsNarrow';
 import { SHADOWS } from '../styles/theme';
 
 const TABS = {
@@ -26,6 +27,7 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 function TabButton({ tab, isSelected, onPress }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const color = isSelected ? 'link' : 'tertiary';
 
   return (
@@ -50,7 +52,7 @@ function TabButton({ tab, isSelected, onPress }) {
         <Icon name={isSelected ? tab.selectedIcon : tab.icon} size={26} color={color} />
       )}
       <Text variant="tab" color={color} allowFontScaling={false} className="tracking-tight">
-        {t(tab.labelKey)}
+        {t(tab.labelKey, { context: isNarrow ? 'narrow' : undefined })}
       </Text>
     </Pressable>
   );

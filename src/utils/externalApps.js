@@ -18,7 +18,7 @@ export function openLink(url) {
 }
 
 export function callPhone(phone) {
-  return openExternalApp(`tel:${phone}`, formatPhone(phone));
+  return openExternalApp(`tel:${phone.replaceAll(' ', '')}`, formatPhone(phone));
 }
 
 export function composeSms(phone, body) {

@@ -28,13 +28,14 @@ function TimeInput({ value, onChange }) {
   );
 }
 
-/** The `mode`, `value` and `onValueChange` API of datetimepicker's iOS component. */
-export default function DateTimePicker({ mode, value, onValueChange }) {
+/** The `mode`, `value`, `minimumDate` and `onValueChange` API of datetimepicker's iOS component. */
+export default function DateTimePicker({ mode, value, minimumDate, onValueChange }) {
   const Picker = mode === 'date' ? MonthCalendar : TimeInput;
 
   return (
     <Picker
       value={value}
+      minimumDate={minimumDate}
       onChange={(date) => onValueChange({ nativeEvent: { timestamp: date.getTime() } }, date)}
     />
   );

@@ -27,6 +27,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  disabled: { opacity: 0.3 },
   circle: { position: 'absolute', width: 40, height: 40, borderRadius: 20 },
 });
 
@@ -37,7 +38,7 @@ function getDayColor(date, selectedDate, month) {
 }
 
 /** A month grid like the inline date picker of iOS. */
-export default function MonthCalendar({ value, onChange }) {
+export default function MonthCalendar({ value, minimumDate, onChange }) {
   const colors = useThemeColors();
   const [month, setMonth] = useState(startOfMonth(value));
   const dates = times(WEEK_COUNT * daysInWeek, (index) => addDays(startOfISOWeek(month), index));
@@ -72,8 +73,9 @@ export default function MonthCalendar({ value, onChange }) {
             key={date.toISOString()}
             role="button"
             aria-label={formatDate(date, 'weekdayLongDate')}
+            disabled={date < minimumDate}
             onPress={() => onChange(date)}
-            style={styles.cell}
+            style={[styles.cell, date < minimumDate && styles.disabled]}
           >
             {isSameDay(date, value) && (
               <View style={[styles.circle, { backgroundColor: colors.primary }]} />

@@ -1,6 +1,7 @@
 import i18n from '../../config/i18n';
-import { formatDate } from '../../utils/dateFormat';
+import { formatDate, formatTime } from '../../utils/dateFormat';
 import { formatAmount } from '../../utils/numberFormat';
+import { getAccessWindowStart } from '../visits/visitRules';
 import { formatDayAndTime } from '../visits/visitText';
 
 const getVisitRoute = ({ visitId }) => ['VisitDetail', { visitId }];
@@ -30,6 +31,7 @@ export function getNotificationText(notification, now) {
     names: prospectNames.join(', '),
     count: prospectNames.length,
     dayAndTime: start && formatDayAndTime(start, now),
+    codeTime: start && formatTime(getAccessWindowStart({ start })),
     context: start && new Date(start) < now ? 'past' : undefined,
     amount: currency && formatAmount(amount, currency),
     month: period && formatDate(period, 'shortMonthYear'),

@@ -13,7 +13,7 @@ const GROUPS = [
   { name: 'ended', getSortKey: (entry) => -Date.parse(entry.assignment.endedAt) },
 ];
 
-function getGroupName({ assignment, upcomingVisits }) {
+export function getGroupName({ assignment, upcomingVisits }) {
   const isVisiting = isVisitableAssignment(assignment) && upcomingVisits.length > 0;
   return isVisiting ? 'visiting' : assignment.state;
 }

@@ -12,10 +12,9 @@ export function hasFailedFormWrite({ failedWrite }) {
   return Boolean(failedWrite) && FORM_FIELD_NAMES.some((name) => name in failedWrite.fields);
 }
 
-/** Returns the name of the action that fixes the visit's failed write, or null if none can. */
+/** Returns the name of the action that fixes a failed creation or edit, or null if none can. */
 export function getFixName(visit) {
   const { error, fields } = visit.failedWrite;
-  const isStillScheduled = visit.status === 'scheduled';
 
   switch (error.code) {
     case 'visit_overlap':
@@ -31,10 +30,8 @@ export function getFixName(visit) {
       return hasFailedFormWrite(visit) ? 'edit' : null;
     case 'visit_not_scheduled':
       return fields.notes ? 'keepNotes' : null;
-    case 'visit_started':
-      return isStillScheduled ? 'cancelInstead' : null;
     case 'invalid_transition':
-      return isStillScheduled ? 'applyAgain' : null;
+      return visit.status === 'scheduled' ? 'applyAgain' : null;
     default:
       return 'applyAgain';
   }

@@ -133,7 +133,7 @@ test.each([
 ])('%s signs no one out', async (description, reply) => {
   const restoreReplies = fakeApi.forceReplies('GET /agents/me', reply);
   const user = await renderApp('partner', { waitsForNavigator: false });
-  await screen.findByText("We couldn't load this");
+  await screen.findByText("We couldn't load your account");
   restoreReplies();
 
   await pressButton(user, 'Retry');

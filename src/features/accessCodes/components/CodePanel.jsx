@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useIsShort } from '../hooks/useIsShort';
+import { useIsShort } from '../../../hooks/useIsShort';
 
 export default function CodePanel({ children }) {
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import Skeleton from '../../../components/Skeleton';
 import SkeletonBlock from '../../../components/SkeletonBlock';
 import Text from '../../../components/Text';
-import { useIsShort } from '../hooks/useIsShort';
+import { useIsShort } from '../../../hooks/useIsShort';
 
 export default function CodeSkeleton() {
   const { t } = useTranslation();

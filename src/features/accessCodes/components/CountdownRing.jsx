@@ -13,9 +13,9 @@ import {
 import Svg, { Circle } from 'react-native-svg';
 
 import Text from '../../../components/Text';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { useThemeColors } from '../../../styles/theme';
 import { formatCountdown } from '../accessCodeFormat';
-import { useIsShort } from '../hooks/useIsShort';
 
 const REGULAR_RING = {
   size: 168,

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { showSuccessToast } from '../../../utils/toast';
 import { isUpcoming } from '../../visits/visitRules';
 import { formatValidity } from '../accessCodeFormat';
 import { copyAccessCode } from '../codeClipboard';
 import { useCodeRefresh } from '../hooks/useCodeRefresh';
-import { useIsShort } from '../hooks/useIsShort';
 import CodeDigits from './CodeDigits';
 import CodeNotice from './CodeNotice';
 import CountdownRing from './CountdownRing';
@@ -48,7 +48,7 @@ export default function ValidCode({ visit, entry, now, onCheckCode }) {
           label={t('accessCodes.copy')}
           icon="content-copy"
           onPress={copyCode}
-          className="min-w-[45%] grow"
+          className="min-w-[47%] grow"
         />
         <Button
           label={t('accessCodes.refresh')}
@@ -57,7 +57,7 @@ export default function ValidCode({ visit, entry, now, onCheckCode }) {
           isBusy={isRefreshing}
           isDisabled={isVisitOver || refreshesRemaining === 0}
           onPress={refreshCode}
-          className="min-w-[45%] grow"
+          className="min-w-[47%] grow"
         />
       </View>
       <Text variant="caption" color="secondary" className="text-center">

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Text from '../../../components/Text';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { useNow } from '../../../hooks/useNow';
 import { findLatestAssignment } from '../../assignments/assignmentRules';
 import { useAssignments } from '../../assignments/hooks/useAssignments';
 import { useAccessCode } from '../hooks/useAccessCode';
-import { useIsShort } from '../hooks/useIsShort';
 import CallOperationsButton from './CallOperationsButton';
 import CodePanel from './CodePanel';
 import CodeSkeleton from './CodeSkeleton';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import BackButton from '../../../components/BackButton';
 import BrandGradient from '../../../components/BrandGradient';
 import Header from '../../../components/Header';
-import QueryState from '../../../components/QueryState';
+import SectionState from '../../../components/SectionState';
 import MissingVisit from '../../visits/components/MissingVisit';
 import { useVisit } from '../../visits/hooks/useVisit';
 import CodePanel from '../components/CodePanel';
@@ -31,9 +31,13 @@ export default function AccessCodeScreen({ route }) {
             <VisitAccess key={visitId} visit={visitQuery.data} />
           ) : (
             <CodePanel>
-              <QueryState query={visitQuery} skeleton={<CodeSkeleton />}>
+              <SectionState
+                query={visitQuery}
+                errorTitle={t('visits.detail.loadFailed')}
+                skeleton={<CodeSkeleton />}
+              >
                 {() => <MissingVisit />}
-              </QueryState>
+              </SectionState>
             </CodePanel>
           )}
         </View>

@@ -16,7 +16,7 @@ const [FIRST_MODULE, LAST_MODULE] = TRAINING_MODULES;
 
 async function openFirstLesson() {
   const user = await renderApp('training');
-  await pressButton(user, /Module 1/);
+  await pressButton(user, /Read module 1/);
   return { user, webView: await screen.findByLabelText(FIRST_MODULE.title) };
 }
 

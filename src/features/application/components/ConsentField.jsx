@@ -16,7 +16,7 @@ export default function ConsentField({ control, name }) {
     field: { value: isChecked, onChange },
     fieldState: { error },
   } = useController({ control, name });
-  const uncheckedColor = error ? 'danger' : 'tertiary';
+  const uncheckedColor = error ? 'error' : 'tertiary';
 
   return (
     <Card>

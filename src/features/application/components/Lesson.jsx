@@ -31,7 +31,7 @@ export default function Lesson({ trainingModule, nextModule }) {
             <Notice
               tone="success"
               message={t('application.training.completedOn', {
-                date: formatDate(completedAt, 'dayMonth'),
+                date: formatDate(completedAt, 'fullDate'),
               })}
             />
           ) : (
@@ -41,6 +41,9 @@ export default function Lesson({ trainingModule, nextModule }) {
               isBusy={completeMutation.isPending}
               onPress={() => completeMutation.mutate(undefined, { onSuccess: leaveLesson })}
             />
+          )}
+          {completedAt && nextModule && (
+            <Button label={t('application.training.nextModule')} onPress={leaveLesson} />
           )}
         </ScreenFooter>
       )}

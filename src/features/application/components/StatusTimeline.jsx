@@ -30,7 +30,7 @@ export default function StatusTimeline({ agent }) {
           <TimelineStep
             key={step.status}
             state={step.state}
-            title={t(`application.timeline.${step.status}.title`)}
+            title={t(`application.timeline.${step.status}.title`, { context: step.state })}
             subtitle={describeStep(t, step, agent)}
             isLast={index === steps.length - 1}
           />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
 import RowWithAction from '../../../components/RowWithAction';
+import Text from '../../../components/Text';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatDate } from '../../../utils/dateFormat';
 import { useCompleteModule } from '../hooks/useCompleteModule';
@@ -22,7 +23,7 @@ export default function TrainingModuleRow({ trainingModule, moduleNumber }) {
         leading={!isNarrow && <IconTile icon="check" tone="success" />}
         title={title}
         subtitle={t('application.training.completedOn', {
-          date: formatDate(completedAt, 'dayMonth'),
+          date: formatDate(completedAt, 'fullDate'),
         })}
         onPress={openLesson}
       />
@@ -33,7 +34,6 @@ export default function TrainingModuleRow({ trainingModule, moduleNumber }) {
     <RowWithAction
       leading={!isNarrow && <IconTile icon="book-open-page-variant-outline" />}
       title={title}
-      subtitle={t('application.training.module', { moduleNumber })}
       onPress={openLesson}
       action={{
         label: t('application.training.markComplete'),
@@ -41,6 +41,10 @@ export default function TrainingModuleRow({ trainingModule, moduleNumber }) {
         isBusy: completeMutation.isPending,
         onPress: () => completeMutation.mutate(),
       }}
-    />
+    >
+      <Text variant="caption" color="link" className="underline">
+        {t('application.training.module', { moduleNumber })}
+      </Text>
+    </RowWithAction>
   );
 }

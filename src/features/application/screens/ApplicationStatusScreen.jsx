@@ -20,9 +20,8 @@ import StatusTimeline from '../components/StatusTimeline';
 import TrainingSection from '../components/TrainingSection';
 import { useTrainingModules } from '../hooks/useTrainingModules';
 
-function Training({ agent }) {
+function Training({ modulesQuery }) {
   const { t } = useTranslation();
-  const modulesQuery = useTrainingModules();
   const skeleton = (
     <Skeleton className="gap-3 pt-2">
       <SkeletonBlock className="h-6 w-24" />
@@ -37,12 +36,7 @@ function Training({ agent }) {
       errorTitle={t('application.training.loadFailed')}
       skeleton={skeleton}
     >
-      {(trainingModules) => (
-        <>
-          {isActivationRequestDue(agent, trainingModules) && <ActivationRequest />}
-          <TrainingSection trainingModules={trainingModules} />
-        </>
-      )}
+      {(trainingModules) => <TrainingSection trainingModules={trainingModules} />}
     </SectionState>
   );
 }
@@ -53,6 +47,9 @@ export default function ApplicationStatusScreen() {
   const { data: agent, dataUpdatedAt } = useAgent();
   const stage = getApplicationStage(agent);
   const isSuspended = stage === 'suspended';
+  const isTrainee = agent.status === 'training';
+  const modulesQuery = useTrainingModules({ enabled: isTrainee });
+  const isRequestDue = modulesQuery.data && isActivationRequestDue(agent, modulesQuery.data);
 
   return (
     <Screen
@@ -63,7 +60,9 @@ export default function ApplicationStatusScreen() {
       <ScreenScrollView onRefresh={() => queryClient.invalidateQueries()}>
         <ScreenIntroduction
           title={t(`application.stages.${stage}.heading`, { name: getFirstName(agent.fullName) })}
-          message={t(`application.stages.${stage}.message`)}
+          message={t(
+            isRequestDue ? 'application.activation.due' : `application.stages.${stage}.message`,
+          )}
         />
         {stage === 'rejected' && (
           <Notice
@@ -79,7 +78,8 @@ export default function ApplicationStatusScreen() {
           </>
         )}
         <StatusTimeline agent={agent} />
-        {agent.status === 'training' && <Training agent={agent} />}
+        {isRequestDue && <ActivationRequest />}
+        {isTrainee && <Training modulesQuery={modulesQuery} />}
         {!isSuspended && <OperationsContact />}
       </ScreenScrollView>
     </Screen>

@@ -15,7 +15,11 @@ export default function LessonScreen({ route }) {
   if (!trainingModules) {
     return (
       <Screen title={t('application.training.title')}>
-        <QueryState query={modulesQuery} skeleton={null} />
+        <QueryState
+          query={modulesQuery}
+          errorTitle={t('application.training.loadFailed')}
+          skeleton={null}
+        />
       </Screen>
     );
   }

@@ -9,11 +9,13 @@ import BrandGradient from '../../../components/BrandGradient';
 import IconTile from '../../../components/IconTile';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
+import { useIsShort } from '../../../hooks/useIsShort';
 import { SHADOWS } from '../../../styles/theme';
 
 export default function BrandPanel() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShort();
 
   return (
     <BrandGradient
@@ -39,16 +41,18 @@ export default function BrandPanel() {
             accessibilityLabel=""
             className="min-h-16 flex-1 rounded-sheet"
           />
-          <View
-            className="-mt-10 ml-4 w-[270px] max-w-[92%] rounded-card bg-surface"
-            style={SHADOWS.floating}
-          >
-            <Row
-              leading={<IconTile icon="key-variant" tone="success" />}
-              title={t('auth.welcome.badgeTitle')}
-              subtitle={t('auth.welcome.badgeSubtitle')}
-            />
-          </View>
+          {!isShort && (
+            <View
+              className="-mt-10 ml-4 w-[270px] max-w-[92%] rounded-card bg-surface"
+              style={SHADOWS.floating}
+            >
+              <Row
+                leading={<IconTile icon="key-variant" tone="success" />}
+                title={t('auth.welcome.badgeTitle')}
+                subtitle={t('auth.welcome.badgeSubtitle')}
+              />
+            </View>
+          )}
         </View>
 
         <View className="gap-3">

@@ -22,6 +22,7 @@ export default function ResendCodeButton({ email, onSent }) {
     <Button
       label={t('auth.resetPassword.resend')}
       variant="text"
+      className="-mx-4 -my-3 self-start"
       isBusy={requestMutation.isPending}
       onPress={() =>
         requestMutation.mutate({ email }, { onSuccess: handleSuccess, onError: handleError })

@@ -39,6 +39,7 @@ export default function ResetPasswordScreen({ route }) {
         autoComplete="one-time-code"
         {...getNextFieldProps('newPassword')}
       />
+      <ResendCodeButton email={email} onSent={() => form.resetField('code')} />
       <NewPasswordField
         control={form.control}
         name="newPassword"
@@ -46,7 +47,6 @@ export default function ResetPasswordScreen({ route }) {
         {...lastFieldProps}
       />
       <Notice tone="neutral" message={t('common.newPasswordEffects')} />
-      <ResendCodeButton email={email} onSent={() => form.resetField('code')} />
     </FormScreen>
   );
 }

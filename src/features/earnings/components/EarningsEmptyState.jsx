@@ -16,7 +16,7 @@ export default function EarningsEmptyState({ onRefresh }) {
         title={t('earnings.emptyTitle')}
         message={t('earnings.emptyMessage')}
         action={{
-          label: t('earnings.openPortfolio'),
+          label: t('assignments.browsePortfolio'),
           onPress: () => navigation.navigate('Portfolio'),
         }}
       />

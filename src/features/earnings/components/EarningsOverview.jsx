@@ -58,6 +58,12 @@ export default function EarningsOverview({ summaryQuery, monthQuery, period, onS
           tone="warning"
           title={t('earnings.month.outdatedTitle')}
           message={t('earnings.month.outdatedMessage')}
+          action={
+            !monthQuery.isPaused && {
+              label: t('common.retry'),
+              onPress: () => monthQuery.refetch(),
+            }
+          }
         />
       )}
       <SectionState

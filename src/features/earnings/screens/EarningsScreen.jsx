@@ -30,7 +30,11 @@ export default function EarningsScreen({ navigation, route }) {
       trailing={hasEarnings(summary) && <StatementButton summary={summary} />}
       updatedAt={monthQuery.dataUpdatedAt || summaryQuery.dataUpdatedAt}
     >
-      <QueryState query={summaryQuery} skeleton={<EarningsSkeleton />}>
+      <QueryState
+        query={summaryQuery}
+        errorTitle={t('earnings.loadFailed')}
+        skeleton={<EarningsSkeleton />}
+      >
         {() =>
           hasEarnings(summary) ? (
             <EarningsOverview

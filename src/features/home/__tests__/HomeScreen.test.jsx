@@ -80,3 +80,22 @@ test('a cached projection of a past month names that month', async () => {
 
   expect(await screen.findByText('Projected in June 2027')).toBeOnTheScreen();
 });
+
+test('the next visit says when its code becomes available', async () => {
+  fakeApi.state.visits = [];
+  addVisit(fakeApi.state, { start: '2027-06-15T12:00:00Z' });
+
+  await renderApp('partner');
+
+  expect(await screen.findByText('Code available from 13:45')).toBeOnTheScreen();
+});
+
+test('a partner with only leased properties is led to the Portfolio', async () => {
+  fakeApi.state.visits = [];
+  fakeApi.state.assignments = fakeApi.state.assignments.filter(({ state }) => state === 'leased');
+  const user = await renderApp('partner');
+
+  await user.press(await screen.findByRole('button', { name: 'Browse Portfolio' }));
+
+  expect(await screen.findByText('3 available in Helsinki')).toBeOnTheScreen();
+});

@@ -22,7 +22,7 @@ export default function Dashboard({ now }) {
     <>
       <SectionState
         query={visitsQuery}
-        errorTitle={t('home.nextVisit.loadFailed')}
+        errorTitle={t('visits.loadFailed')}
         skeleton={
           <Skeleton className="">
             <NextVisitPlaceholder />

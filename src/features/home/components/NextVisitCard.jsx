@@ -12,10 +12,10 @@ import Photo from '../../../components/Photo';
 import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
-import { formatRelativeDay } from '../../../utils/dateFormat';
+import { formatRelativeDay, formatTime } from '../../../utils/dateFormat';
 import { callPhone } from '../../../utils/externalApps';
 import { useAssignedProperty } from '../../visits/hooks/useAssignedProperty';
-import { getVisitEnd, hasStarted } from '../../visits/visitRules';
+import { getAccessWindowStart, getVisitEnd, hasStarted } from '../../visits/visitRules';
 import { formatVisitTimeRange, getPillProps, getSyncState } from '../../visits/visitText';
 
 function CountdownPill({ visit, now }) {
@@ -39,6 +39,7 @@ export default function NextVisitCard({ visit, now }) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const property = useAssignedProperty(visit.propertyId);
+  const windowStart = getAccessWindowStart(visit);
 
   return (
     <Card>
@@ -91,6 +92,11 @@ export default function NextVisitCard({ visit, now }) {
           onPress={() => callPhone(visit.prospectPhone)}
         />
       </View>
+      {now < windowStart && (
+        <Text variant="caption" color="secondary" className="-mt-2 px-4 pb-3">
+          {t('home.nextVisit.codeAvailableFrom', { time: formatTime(windowStart) })}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -42,7 +42,7 @@ export default function UnreadNotifications() {
   const notificationsQuery = useNotifications();
 
   return (
-    <SectionState query={notificationsQuery} errorTitle={t('home.updates.loadFailed')}>
+    <SectionState query={notificationsQuery} errorTitle={t('notifications.loadFailed')}>
       {({ notifications }) => <UpdateList notifications={notifications} />}
     </SectionState>
   );

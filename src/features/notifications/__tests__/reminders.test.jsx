@@ -19,7 +19,8 @@ import {
 } from '../../../../dev/jest';
 import { signOut } from '../../profile/signOut';
 
-const REMINDER_TEXT = 'Noora Laine, Bulevardi 21 C 9. Get your access code before you go inside.';
+const REMINDER_TEXT =
+  "Noora Laine, Bulevardi 21 C 9. Get your access code before you go inside. It's available from 11:45.";
 
 const getNoonVisit = () => fakeApi.state.visits[1];
 const getScheduledRequests = () => [...notificationCenter.scheduledRequests.values()];

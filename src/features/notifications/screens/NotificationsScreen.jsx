@@ -35,7 +35,7 @@ export default function NotificationsScreen({ navigation }) {
 
   return (
     <Screen title={t('notifications.title')} updatedAt={query.dataUpdatedAt}>
-      <QueryState query={query} skeleton={skeleton}>
+      <QueryState query={query} errorTitle={t('notifications.loadFailed')} skeleton={skeleton}>
         {({ notifications }) => (
           <ScreenScrollView onRefresh={query.refetch}>
             <NotificationPermissionNotice />

@@ -26,12 +26,12 @@ export default function SessionRow({ session, onSignOut }) {
       leading={<IconTile icon="cellphone" />}
       title={deviceName}
       subtitle={t('profile.security.lastUsedOn', {
-        date: formatDate(session.lastUsedAt, 'dayMonth'),
+        date: formatDate(session.lastUsedAt, 'fullDate'),
       })}
       action={{
         label: t('profile.signOut.action'),
         accessibleLabel: t('profile.security.signOutPhone', { deviceName }),
-        color: 'danger',
+        color: 'error',
         onPress: () => onSignOut({ id: session.id, deviceName }),
       }}
     />

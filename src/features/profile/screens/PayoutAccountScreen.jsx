@@ -14,7 +14,11 @@ export default function PayoutAccountScreen() {
 
   return (
     <Screen title={t('profile.payout.title')}>
-      <QueryState query={payoutAccountQuery} skeleton={<FormSkeleton fieldCount={3} />} />
+      <QueryState
+        query={payoutAccountQuery}
+        errorTitle={t('profile.payout.loadFailed')}
+        skeleton={<FormSkeleton fieldCount={3} />}
+      />
     </Screen>
   );
 }

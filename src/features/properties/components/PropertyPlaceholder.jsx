@@ -24,7 +24,11 @@ export default function PropertyPlaceholder({ propertyQuery }) {
 
   return (
     <Screen title={t('properties.detail.title')}>
-      <QueryState query={propertyQuery} skeleton={skeleton}>
+      <QueryState
+        query={propertyQuery}
+        errorTitle={t('properties.detail.loadFailed')}
+        skeleton={skeleton}
+      >
         {() => (
           <EmptyState
             icon="home-search-outline"

@@ -7,11 +7,12 @@ const STATE_TONES = {
   unavailable: 'neutral',
   reserved: 'warning',
   marketing: 'info',
+  visiting: 'highlight',
   leased: 'success',
   ended: 'neutral',
 };
 
-/** `state` is an assignment's state, or 'available' or 'unavailable' when there is none. */
+/** `state` is a group of My Properties, or 'available' or 'unavailable' without an assignment. */
 export default function StatePill({ state }) {
   const { t } = useTranslation();
 

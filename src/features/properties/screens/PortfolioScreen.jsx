@@ -16,16 +16,21 @@ export default function PortfolioScreen() {
   const [sortBy, setSortBy] = useState(DEFAULT_SORT_ORDER);
   const portfolioQuery = usePortfolio(filters, sortBy);
   const hasFilters = Object.values(filters).some((value) => value !== undefined);
+  const isCityEmpty = !hasFilters && portfolioQuery.data?.length === 0;
 
   return (
     <Screen
       title={t('properties.title')}
       leading={<ProfileButton />}
-      trailing={<SortButton sortBy={sortBy} onChange={setSortBy} />}
+      trailing={!isCityEmpty && <SortButton sortBy={sortBy} onChange={setSortBy} />}
       updatedAt={portfolioQuery.dataUpdatedAt}
     >
-      <FilterBar filters={filters} onChange={setFilters} />
-      <QueryState query={portfolioQuery} skeleton={<PortfolioSkeleton />}>
+      {!isCityEmpty && <FilterBar filters={filters} onChange={setFilters} />}
+      <QueryState
+        query={portfolioQuery}
+        errorTitle={t('properties.portfolio.loadFailed')}
+        skeleton={<PortfolioSkeleton />}
+      >
         {() => (
           <PortfolioList
             // Each search starts at the top of its own list.

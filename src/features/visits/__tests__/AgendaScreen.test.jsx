@@ -85,3 +85,10 @@ test('discarding a refused visit removes it', async () => {
 
   expect(await screen.findByText('Today · 2 visits')).toBeVisible();
 });
+
+test('a refusal replaces the success toast', async () => {
+  await openAgendaWithRefusedVisit();
+
+  expect(await screen.findByText('Check your visit with Leo Salmi.')).toBeOnTheScreen();
+  expect(screen.queryByText('Visit saved')).not.toBeOnTheScreen();
+});

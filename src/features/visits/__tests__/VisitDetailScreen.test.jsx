@@ -1,7 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { addVisit, fakeApi, navigateTo, renderApp, tapNotification } from '../../../../dev/jest';
+import {
+  addVisit,
+  buildErrorReply,
+  fakeApi,
+  navigateTo,
+  pressButton,
+  renderApp,
+  tapNotification,
+} from '../../../../dev/jest';
 
 beforeEach(() => {
   fakeApi.state.visits = [];
@@ -113,4 +121,31 @@ test("a tap on another visit's reminder closes the open confirmation", async () 
   await act(() => tapNotification({ content: { data: { visitId: otherVisit.id } } }));
 
   await waitFor(() => expect(screen.queryByText('Cancel this visit?')).toBeNull());
+});
+
+describe('a refused deletion', () => {
+  async function requestRefusedDeletion() {
+    fakeApi.forceNextReply('DELETE /visits/:id', buildErrorReply(409, 'visit_started'));
+    const { user } = await openVisit({ startsInMinutes: 60 });
+    await pressButton(user, 'Delete');
+    await pressButton(user, 'Delete visit');
+    await screen.findByText(/couldn't be deleted/);
+    return user;
+  }
+
+  test('is discarded by Keep visit', async () => {
+    const user = await requestRefusedDeletion();
+
+    await pressButton(user, 'Keep visit');
+
+    await waitFor(() => expect(screen.queryByText(/couldn't be deleted/)).toBeNull());
+  });
+
+  test('asks before it becomes a cancellation', async () => {
+    const user = await requestRefusedDeletion();
+
+    await pressButton(user, 'Cancel visit');
+
+    expect(await screen.findByText('Cancel this visit?')).toBeOnTheScreen();
+  });
 });

@@ -55,6 +55,17 @@ if (Platform.OS === 'android') {
     expect(screen.getByRole('button', { name: /^Date.*18 Jun/ })).toBeVisible();
   });
 
+  test('the date dialog of a new visit offers no past day', async () => {
+    NativeDatePicker.open.mockResolvedValueOnce(CONFIRMED_DATE);
+    const user = await openForm();
+
+    await user.press(screen.getByRole('button', { name: /^Date/ }));
+
+    expect(NativeDatePicker.open).toHaveBeenCalledWith(
+      expect.objectContaining({ minimumDate: Date.parse('2027-06-15T00:00') }),
+    );
+  });
+
   test('a render of the form while the date dialog is open does not open another', async () => {
     const dialog = Promise.withResolvers();
     NativeDatePicker.open.mockReturnValueOnce(dialog.promise);

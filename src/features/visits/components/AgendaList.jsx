@@ -75,7 +75,7 @@ export default function AgendaList({ days, now, onRefresh, onShowDay, onNewVisit
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         ListHeaderComponent={failuresNotice}
-        contentContainerClassName="px-4 pb-24 pt-3"
+        contentContainerClassName="px-4 pb-24 pt-1"
       />
       <FloatingButton {...newVisitAction} />
     </>

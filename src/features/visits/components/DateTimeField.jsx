@@ -13,7 +13,15 @@ const ICONS = { date: 'calendar-outline', time: 'clock-outline' };
 const MONDAY = 1;
 
 /** A field for the Date `value` in `mode` 'date' or 'time': a dialog on Android, a sheet on iOS. */
-export default function DateTimeField({ mode, label, value, text, isInvalid, onChange }) {
+export default function DateTimeField({
+  mode,
+  label,
+  value,
+  minimumDate,
+  text,
+  isInvalid,
+  onChange,
+}) {
   const { DateTimePicker, DateTimePickerAndroid } = useNativeModules();
   const colors = useThemeColors();
   const isNarrow = useIsNarrow();
@@ -25,6 +33,7 @@ export default function DateTimeField({ mode, label, value, text, isInvalid, onC
     DateTimePickerAndroid.open({
       mode,
       value,
+      minimumDate,
       is24Hour: uses24HourClock(),
       firstDayOfWeek: MONDAY,
       onValueChange: (event, date) => onChange(date),
@@ -51,6 +60,7 @@ export default function DateTimeField({ mode, label, value, text, isInvalid, onC
             mode={mode}
             display={mode === 'date' ? 'inline' : 'spinner'}
             value={pickerValue}
+            minimumDate={minimumDate}
             onValueChange={(event, date) => onPickerChange(date)}
             accentColor={colors.link}
             style={{ alignSelf: 'center' }}

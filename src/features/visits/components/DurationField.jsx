@@ -7,12 +7,14 @@ import Chip from '../../../components/Chip';
 import Field from '../../../components/Field';
 import LinkButton from '../../../components/LinkButton';
 import TextField from '../../../components/TextField';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 
 const QUICK_DURATIONS = ['15', '30', '45', '60', '90', '120'];
 
 /** Quick choices for the duration. Other adds an input for any number of minutes. */
 export default function DurationField({ control }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const { value, onChange } = useController({ control, name: 'durationMin' }).field;
   const [hasCustomInitialValue] = useState(!QUICK_DURATIONS.includes(value));
   const [isInputRequested, setIsInputRequested] = useState(false);
@@ -22,7 +24,7 @@ export default function DurationField({ control }) {
     <View
       role="radiogroup"
       aria-label={t('visits.form.quickDurations')}
-      className="flex-row flex-wrap gap-1"
+      className={`flex-row flex-wrap ${isNarrow ? 'gap-1' : 'gap-2'}`}
     >
       {QUICK_DURATIONS.map((minutes) => (
         <Chip

@@ -57,20 +57,23 @@ function DoneActions({ visit, onChooseOutcome }) {
   const buttonClassName = useButtonClassName();
 
   return (
-    <View className="flex-row flex-wrap gap-3">
-      <Button
-        label={t('visits.outcome.change')}
-        variant="secondary"
-        onPress={onChooseOutcome}
-        className={buttonClassName}
-      />
-      <Button
-        label={t('visits.form.notesTitle')}
-        variant="secondary"
-        onPress={() => navigation.navigate('VisitForm', { visitId: visit.id })}
-        className={buttonClassName}
-      />
-    </View>
+    <>
+      <Text color="secondary">{t(`visits.outcome.${visit.outcome}`)}</Text>
+      <View className="flex-row flex-wrap gap-3">
+        <Button
+          label={t('visits.outcome.change')}
+          variant="secondary"
+          onPress={onChooseOutcome}
+          className={buttonClassName}
+        />
+        <Button
+          label={t('visits.form.notesTitle')}
+          variant="secondary"
+          onPress={() => navigation.navigate('VisitForm', { visitId: visit.id })}
+          className={buttonClassName}
+        />
+      </View>
+    </>
   );
 }
 

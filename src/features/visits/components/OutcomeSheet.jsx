@@ -11,7 +11,7 @@ import { getChangedFields } from '../visitRules';
 
 const OUTCOMES = [
   { value: 'application', icon: 'file-document-edit-outline', tone: 'success' },
-  { value: 'interested', icon: 'thumb-up-outline', tone: 'info' },
+  { value: 'interested', icon: 'thumb-up-outline', tone: 'success' },
   { value: 'not_interested', icon: 'thumb-down-outline', tone: 'neutral' },
 ];
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { hasStarted, isScheduled } from '../visitRules';
+import CancelVisitButton from './CancelVisitButton';
 import ConfirmedActionButton from './ConfirmedActionButton';
 
 export default function RemovalActions({ visit, now }) {
@@ -15,13 +16,7 @@ export default function RemovalActions({ visit, now }) {
   return (
     <View className="flex-row gap-3">
       {isScheduled(visit) && (
-        <ConfirmedActionButton
-          visit={visit}
-          textKey="visits.cancel"
-          runAction={(actions) => actions.updateVisit(visit, { status: 'cancelled' })}
-          variant="destructiveText"
-          className="flex-1"
-        />
+        <CancelVisitButton visit={visit} variant="destructiveText" className="flex-1" />
       )}
       {!hasStarted(visit, now) && (
         <ConfirmedActionButton

@@ -1,9 +1,10 @@
 import { parseISO } from 'date-fns/parseISO';
+import { startOfDay } from 'date-fns/startOfDay';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import Notice from '../../../components/Notice';
+import FieldError from '../../../components/FieldError';
 import { formatDate, formatTime } from '../../../utils/dateFormat';
 import { splitStart } from '../visitFormRules';
 import { checkSlot } from '../visitSchemas';
@@ -33,12 +34,13 @@ export default function StartFields({ control, context }) {
   }
 
   return (
-    <View className="gap-3">
+    <View className="gap-2">
       <View className="flex-row flex-wrap gap-3">
         <DateTimeField
           mode="date"
           label={t('visits.form.date')}
           value={dayValue}
+          minimumDate={context.visit ? undefined : startOfDay(context.now)}
           text={formatDate(dayValue, 'weekdayShortDate')}
           onChange={(date) => setDay(splitStart(date).day)}
         />
@@ -59,7 +61,7 @@ export default function StartFields({ control, context }) {
           onStartChange={setStart}
         />
       )}
-      {errorKey && !overlappingVisit && <Notice tone="danger" message={t(errorKey)} />}
+      {errorKey && !overlappingVisit && <FieldError message={t(errorKey)} />}
       {!errorKey && <TravelWarnings slot={slot} visits={context.visits} />}
     </View>
   );

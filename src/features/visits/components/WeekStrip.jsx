@@ -10,7 +10,7 @@ const MAX_FONT_SCALE = 1.2;
 
 function getDotClassName(visits, isSelected) {
   if (isSelected) return 'bg-on-primary';
-  return visits.some((visit) => visit.failedWrite) ? 'bg-danger' : 'bg-accent';
+  return visits.some((visit) => visit.failedWrite) ? 'bg-error' : 'bg-accent';
 }
 
 function getFillClassName({ isSelected, isToday }) {

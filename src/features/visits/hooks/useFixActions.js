@@ -18,10 +18,6 @@ export function useFixActions(visit) {
     (actions) => actions.correctFailedWrite(failedWrite, { notes: visit.queuedFields.notes }),
     t('visits.form.notesSaved'),
   );
-  const cancelMutation = useVisitMutation(
-    (actions) => actions.updateVisit(visit, { status: 'cancelled' }),
-    t('visits.cancel.done'),
-  );
 
   function openForm() {
     navigation.navigate('VisitForm', { visitId: visit.id, returnsToAgenda });
@@ -34,6 +30,5 @@ export function useFixActions(visit) {
     edit: openForm,
     applyAgain: () => retryMutation.mutate(),
     keepNotes: () => notesMutation.mutate(),
-    cancelInstead: () => cancelMutation.mutate(),
   };
 }

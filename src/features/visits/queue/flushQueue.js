@@ -1,11 +1,13 @@
 import { Mutex } from 'async-mutex';
 import compact from 'lodash/compact';
 
+import i18n from '../../../config/i18n';
 import { storeQueryCache } from '../../../config/queryPersistence';
 import { ignoreNotFound } from '../../../services/apiClient';
 import ApiError from '../../../services/ApiError';
 import { createVisit, deleteVisit, updateVisit } from '../../../services/visitService';
 import { isSignedInAs } from '../../../stores/sessionStore';
+import { showErrorToast } from '../../../utils/toast';
 import { refetchVisit, setCachedVisit } from '../visitCache';
 import { completeWrite, failWrite, findNextWrite, isCancellation } from './queueRules';
 import { loadWrites, updateWrites } from './queueStore';
@@ -44,7 +46,18 @@ async function recordRefusal(accountId, queryClient, write, error) {
     if (isSignedInAs(accountId)) await refetchVisit(queryClient, visitId);
   }
   const refusal = { ...error.body, code: error.code };
-  return updateWrites(accountId, (writes) => failWrite(writes, write, refusal));
+  const remainingWrites = await updateWrites(accountId, (writes) =>
+    failWrite(writes, write, refusal),
+  );
+
+  // A superseded write has left the queue, so there is nothing to resolve.
+  if (isSignedInAs(accountId) && remainingWrites.some(({ id }) => id === write.id)) {
+    showErrorToast(
+      i18n.t('visits.refusedTitle'),
+      i18n.t('visits.refusedMessage', { name: write.visit.prospectName }),
+    );
+  }
+  return remainingWrites;
 }
 
 /** Sends `write`, stores the result and returns the remaining writes. */

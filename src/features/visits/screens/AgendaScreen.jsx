@@ -45,7 +45,7 @@ export default function AgendaScreen({ navigation }) {
       trailing={!isTodayShown && <TodayButton today={now} onPress={() => selectDate(now)} />}
       updatedAt={query.dataUpdatedAt}
     >
-      <View className="gap-2 px-4 pt-3">
+      <View className="gap-2 px-4 pb-2 pt-3">
         <AgendaToolbar
           date={selectedDate}
           view={view}
@@ -59,7 +59,7 @@ export default function AgendaScreen({ navigation }) {
           onSelect={showDay}
         />
       </View>
-      <QueryState query={query} skeleton={<AgendaSkeleton />}>
+      <QueryState query={query} errorTitle={t('visits.loadFailed')} skeleton={<AgendaSkeleton />}>
         {() => (
           <AgendaList
             // A new range must not inherit the scroll position of the previous one.

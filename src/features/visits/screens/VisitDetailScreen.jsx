@@ -39,7 +39,7 @@ export default function VisitDetailScreen({ navigation, route }) {
       trailing={visitQuery.data && editButton}
       updatedAt={visitQuery.dataUpdatedAt}
     >
-      <QueryState query={visitQuery} skeleton={skeleton}>
+      <QueryState query={visitQuery} errorTitle={t('visits.detail.loadFailed')} skeleton={skeleton}>
         {(visit) =>
           visit ? (
             <VisitDetails key={visitId} visit={visit} onRefresh={visitQuery.refetch} />

@@ -40,7 +40,7 @@ export default function VisitFormScreen({ navigation, route: { params = {} } }) 
       title={t('visits.form.noPropertyTitle')}
       message={t('visits.form.noPropertyMessage')}
       action={{
-        label: t('visits.form.openPortfolio'),
+        label: t('assignments.browsePortfolio'),
         onPress: () => navigation.navigate('Tabs', { screen: 'Portfolio' }, { pop: true }),
       }}
     />
@@ -53,6 +53,7 @@ export default function VisitFormScreen({ navigation, route: { params = {} } }) 
     >
       <QueryState
         query={assignmentsQuery.data ? visitQuery : assignmentsQuery}
+        errorTitle={t(assignmentsQuery.data ? 'visits.loadFailed' : 'assignments.loadFailed')}
         skeleton={<FormSkeleton fieldCount={5} />}
       >
         {() => (params.visitId ? <MissingVisit /> : noPropertyState)}

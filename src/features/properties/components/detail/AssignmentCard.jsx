@@ -53,7 +53,7 @@ export default function AssignmentCard({ assignment }) {
         title={t(`${keyPrefix}.title`)}
         subtitle={t(`${keyPrefix}.message`)}
       />
-      <View className="px-3 pb-3">
+      <View className="px-4 pb-4">
         <DetailList items={details} />
       </View>
     </Card>

@@ -30,7 +30,10 @@ export default function GalleryHeader({ title, isOpaque }) {
           <Header title={title} />
         </Animated.View>
       </View>
-      <View className="absolute left-3 z-10 h-14 justify-center" style={{ top: insets.top }}>
+      <View
+        className={`absolute z-10 h-14 justify-center ${isOpaque ? 'left-1.5' : 'left-3'}`}
+        style={{ top: insets.top }}
+      >
         <BackButton variant={isOpaque ? 'onBrand' : 'overlay'} />
       </View>
     </>

@@ -12,7 +12,7 @@ export default function PropertyHeading({ property, state }) {
   return (
     <View>
       <View className="mb-1.5 flex-row items-center justify-between gap-3">
-        <Text variant="label" color="link" className="shrink">
+        <Text variant="label" color="secondary" className="shrink">
           {`${property.district}, ${property.city}`}
         </Text>
         <StatePill state={state} />

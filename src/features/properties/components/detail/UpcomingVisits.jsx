@@ -26,8 +26,8 @@ export default function UpcomingVisits({ propertyId }) {
       <Card>
         <Row
           leading={<IconTile icon="calendar-blank-outline" />}
-          title={t('properties.visits.emptyTitle')}
-          subtitle={t('properties.visits.emptyMessage')}
+          title={t('visits.agenda.emptyTitle')}
+          subtitle={t('visits.agenda.emptyMessage')}
         />
       </Card>
     );
@@ -40,11 +40,7 @@ export default function UpcomingVisits({ propertyId }) {
   );
 
   return (
-    <SectionState
-      query={visitsQuery}
-      errorTitle={t('properties.visits.loadFailed')}
-      skeleton={skeleton}
-    >
+    <SectionState query={visitsQuery} errorTitle={t('visits.loadFailed')} skeleton={skeleton}>
       {renderVisits}
     </SectionState>
   );

@@ -60,7 +60,7 @@ export default function AssignmentList({ assignments, visitsQuery, onRefresh }) 
   const header = (
     <View className="gap-3">
       <QuotaCard />
-      <SectionState query={visitsQuery} errorTitle={t('properties.visits.loadFailed')}>
+      <SectionState query={visitsQuery} errorTitle={t('visits.loadFailed')}>
         {() => null}
       </SectionState>
     </View>

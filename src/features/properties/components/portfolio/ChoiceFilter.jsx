@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import Chip from '../../../../components/Chip';
-import QueryState from '../../../../components/QueryState';
+import SectionState from '../../../../components/SectionState';
 import Sheet from '../../../../components/Sheet';
 import Skeleton from '../../../../components/Skeleton';
 import SkeletonBlock from '../../../../components/SkeletonBlock';
@@ -58,8 +58,9 @@ export default function ChoiceFilter({
           />
         }
       >
-        <QueryState
+        <SectionState
           query={optionsQuery}
+          errorTitle={t('properties.filters.loadFailed')}
           skeleton={
             <Skeleton className="">
               <SkeletonBlock className="h-24" />
@@ -81,7 +82,7 @@ export default function ChoiceFilter({
               ))}
             </View>
           )}
-        </QueryState>
+        </SectionState>
       </Sheet>
     </>
   );

@@ -11,13 +11,14 @@ export default function PortfolioSummary({ city, filters, onClearFilters }) {
   const { t } = useTranslation();
   const { data: count } = usePortfolioCount(filters);
   const quota = useAssignmentQuota();
+  const countKey = `properties.portfolio.${onClearFilters ? 'matchCount' : 'availableCount'}`;
 
   return (
     <View className="flex-row flex-wrap items-center justify-between gap-x-3 py-3">
       <Text variant="strong" aria-live="polite" className="shrink">
         {count === undefined
           ? t('properties.portfolio.availableIn', { city })
-          : t('properties.portfolio.availableCount', { count, city })}
+          : t(countKey, { count, city })}
       </Text>
       {onClearFilters && (
         <LinkButton label={t('properties.filters.clearAll')} onPress={onClearFilters} />
