@@ -27,7 +27,7 @@ export function defineBackendServices({ env, ports, apiArgs }) {
     {
       ...common,
       name: 'api',
-      args: ['-m', 'doorfolio', 'serve', `--port=${ports.api}`, ...apiArgs],
+      args: ['-m', 'doorfolio.server', `--port=${ports.api}`, ...apiArgs],
       readinessUrl: `${getLoopbackUrl(ports.api)}/health`,
     },
     {

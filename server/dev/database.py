@@ -12,8 +12,9 @@ from sqlalchemy import make_url
 
 from dev.seed.paths import SERVER_DIRECTORY
 from dev.seed.sample_data import seed_if_empty
-from doorfolio.cli import exit_on_error, run_in_transaction
+from doorfolio.cli import run_in_transaction
 from doorfolio.config import get_database_settings
+from doorfolio.exit_status import exit_on_error
 
 # Marks the databases that `drop` may delete, because DATABASE_URL can be left over from another project.
 DEVELOPMENT_MARKER = "Doorfolio development database"

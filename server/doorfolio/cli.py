@@ -1,14 +1,13 @@
-"""The `doorfolio` command: runs the server, and operations tasks over the same services as the API."""
+"""The `doorfolio` command: operations tasks over the same services as the HTTP API."""
 
 import asyncio
 import json
-from collections.abc import Awaitable, Callable, Iterator
-from contextlib import contextmanager
+from collections.abc import Awaitable, Callable
 from typing import Annotated, TypeVar
 from uuid import UUID
 
 import typer
-from pydantic import TypeAdapter, ValidationError
+from pydantic import TypeAdapter
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from doorfolio.access_codes.lock_sync import wait_for_lock_sync_tasks
@@ -20,9 +19,9 @@ from doorfolio.assignments.schemas import AssignmentUpdate
 from doorfolio.assignments.service import update_assignment
 from doorfolio.auth import api_keys
 from doorfolio.auth.accounts import find_account_for_update
-from doorfolio.config import get_settings
 from doorfolio.database import get_engine, open_db_session
-from doorfolio.errors import ApiError, NotFoundError
+from doorfolio.errors import NotFoundError
+from doorfolio.exit_status import exit_on_error
 from doorfolio.fields import Email, Name
 from doorfolio.logs import configure_logging
 from doorfolio.main import build_api
@@ -30,7 +29,6 @@ from doorfolio.models.agent import Agent, AgentStatus
 from doorfolio.models.assignment import Assignment, AssignmentState
 from doorfolio.models.operations import AuditLogEntry
 from doorfolio.privacy import deletion
-from doorfolio.server import run_server
 
 ResultT = TypeVar("ResultT")
 DateOption = Annotated[str | None, typer.Option(metavar="YYYY-MM-DD")]
@@ -41,18 +39,6 @@ app = typer.Typer(help="Operate a Doorfolio server.", no_args_is_help=True, add_
 
 parse_email = TypeAdapter(Email).validate_python
 parse_name = TypeAdapter(Name).validate_python
-
-
-@contextmanager
-def exit_on_error() -> Iterator[None]:
-    """Report a violated rule, an invalid argument or an invalid setting in one line, with exit status 1."""
-    try:
-        yield
-    except ApiError as error:
-        raise SystemExit(f"{error.code}: {error.detail}") from error
-    except ValidationError as error:
-        messages = (": ".join([*map(str, item["loc"]), item["msg"]]) for item in error.errors())
-        raise SystemExit(f"validation_failed: {'; '.join(messages)}") from error
 
 
 def run_in_transaction(operation: Callable[[AsyncSession], Awaitable[ResultT]]) -> ResultT:
@@ -90,19 +76,6 @@ def print_agent(agent: Agent) -> None:
 
 def print_assignment(assignment: Assignment) -> None:
     print_row(assignment.id, assignment.property.address_line, assignment.state)
-
-
-@app.command("serve")
-def serve_api(
-    host: str = "127.0.0.1",
-    port: int = 8000,
-    worker_count: Annotated[int, typer.Option("--workers", min=1)] = 1,
-    reload: Annotated[bool, typer.Option("--reload", help="Restart when a source file changes.")] = False,
-) -> None:
-    """Serve the API and the event socket, and run the periodic jobs."""
-    with exit_on_error():
-        get_settings()
-    run_server(host=host, port=port, worker_count=worker_count, reload=reload)
 
 
 @app.command()

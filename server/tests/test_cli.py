@@ -116,14 +116,6 @@ def test_missing_configuration_is_named():
     assert result.stderr == "validation_failed: database_url: Field required\n"
 
 
-def test_serve_names_a_missing_variable_before_it_starts_workers(monkeypatch):
-    monkeypatch.delenv("JWT_SECRET")
-
-    result = run_cli("serve", "--port", 0, "--workers", 2, timeout=120)
-
-    assert (result.returncode, result.stderr) == (1, "validation_failed: jwt_secret: Field required\n")
-
-
 def test_print_openapi_needs_no_configuration(app):
     result = run_cli("print-openapi", env={})
 

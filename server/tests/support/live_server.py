@@ -20,7 +20,7 @@ def find_free_port():
 
 @dataclass
 class LiveServer:
-    """A `doorfolio serve` process, with its scheduler and event listener."""
+    """A `doorfolio-server` process, with its scheduler and event listener."""
 
     log_path: Path
     port: int
@@ -36,7 +36,7 @@ class LiveServer:
     async def start(self, worker_count, environment):
         with self.log_path.open("w") as log_file:
             self.process = await asyncio.create_subprocess_exec(
-                *(sys.executable, "-m", "doorfolio", "serve"),
+                *(sys.executable, "-m", "doorfolio.server"),
                 *("--port", str(self.port), "--workers", str(worker_count)),
                 env=os.environ | environment,
                 stdout=log_file,

@@ -1,4 +1,0 @@
-from doorfolio.cli import app
-
-if __name__ == "__main__":
-    app()
