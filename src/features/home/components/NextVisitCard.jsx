@@ -13,6 +13,7 @@ import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatRelativeDay, formatTime } from '../../../utils/dateFormat';
+import { uses24HourClock } from '../../../utils/locale';
 import { callPhone } from '../../../utils/externalApps';
 import { useAssignedProperty } from '../../visits/hooks/useAssignedProperty';
 import { getAccessWindowStart, getVisitEnd, hasStarted } from '../../visits/visitRules';
@@ -60,7 +61,7 @@ export default function NextVisitCard({ visit, now }) {
             className="h-[68px] w-[68px] rounded-control"
           />
           <View className="flex-1">
-            <Text variant="heading" isTabular>
+            <Text variant={isNarrow && !uses24HourClock() ? 'control' : 'heading'} isTabular>
               {formatVisitTimeRange(visit)}
             </Text>
             <Text variant="strong" numberOfLines={2}>

@@ -5,6 +5,7 @@ import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { formatDate, formatRelativeDay } from '../../../utils/dateFormat';
+import { uses24HourClock } from '../../../utils/locale';
 import { isBooked } from '../visitRules';
 import { formatVisitTimeRange, getPillProps, getSyncState, getVisitState } from '../visitText';
 
@@ -24,7 +25,12 @@ export default function VisitHeading({ visit, now }) {
         <Text variant="detail" color="secondary">
           {relativeDay === date ? date : t('visits.detail.relativeDate', { relativeDay, date })}
         </Text>
-        <Text role="heading" aria-level={2} variant="display" isTabular>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={uses24HourClock() ? 'display' : 'title'}
+          isTabular
+        >
           {formatVisitTimeRange(visit)}
         </Text>
       </View>

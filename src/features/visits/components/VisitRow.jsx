@@ -7,6 +7,7 @@ import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
 import { formatRelativeDay, formatTime } from '../../../utils/dateFormat';
+import { uses24HourClock } from '../../../utils/locale';
 import { useAssignedProperty } from '../hooks/useAssignedProperty';
 import { blocksTime } from '../scheduleRules';
 import { getPillProps, getSyncState, getVisitState } from '../visitText';
@@ -43,7 +44,8 @@ export default function VisitRow({ visit, hasDate = false, hasAddress = true }) 
       onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
       className="min-h-16 flex-row items-center gap-3 px-4 py-3 active:bg-muted"
     >
-      <View className="min-w-[50px]">
+      {/* The column fits the widest time, so that the rows align. */}
+      <View className={uses24HourClock() ? 'min-w-[50px]' : 'min-w-[74px]'}>
         <Text variant="strong" isTabular>
           {formatTime(visit.start)}
         </Text>
