@@ -5,7 +5,9 @@ import Icon from './Icon';
 import Text from './Text';
 
 export default function Pill({ label, tone = 'neutral', icon, className = '' }) {
-  const { fillClassName, color } = TONES[tone];
+  const { color } = TONES[tone];
+  // The neutral tone's fill is almost the light theme's background, on which a pill can appear.
+  const fillClassName = tone === 'neutral' ? 'bg-border' : TONES[tone].fillClassName;
 
   return (
     <View

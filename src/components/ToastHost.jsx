@@ -7,7 +7,7 @@ import IconTile from './IconTile';
 import Text from './Text';
 
 // Clears the header, so that Back and Close stay reachable.
-const TOP_MARGIN = 64;
+const TOP_MARGIN = 60;
 
 function ToastCard({ icon, tone, toast }) {
   return (

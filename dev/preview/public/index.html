@@ -25,6 +25,10 @@
       textarea:focus {
         outline: none;
       }
+      /* A phone's picker truncates a long label. */
+      select {
+        text-overflow: ellipsis;
+      }
       /* A Switch gets the shape that it has on a phone: the track, then the thumb. */
       div:has(> input[role='switch']) {
         width: 51px !important;

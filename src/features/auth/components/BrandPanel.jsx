@@ -12,7 +12,8 @@ import Text from '../../../components/Text';
 import { useIsShort } from '../../../hooks/useIsShort';
 import { SHADOWS } from '../../../styles/theme';
 
-export default function BrandPanel() {
+/** On a short phone, a notice below the panel (`hasNotice`) takes the introduction's space. */
+export default function BrandPanel({ hasNotice }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isShort = useIsShort();
@@ -59,9 +60,11 @@ export default function BrandPanel() {
           <Text role="heading" variant="display" color="on-primary">
             {t('auth.welcome.headline')}
           </Text>
-          <Text variant="input" color="on-primary-secondary">
-            {t('auth.welcome.introduction')}
-          </Text>
+          {!(isShort && hasNotice) && (
+            <Text variant="input" color="on-primary-secondary">
+              {t('auth.welcome.introduction')}
+            </Text>
+          )}
         </View>
       </ScrollView>
     </BrandGradient>

@@ -6,10 +6,12 @@ import Skeleton from '../../../components/Skeleton';
 import SkeletonBlock from '../../../components/SkeletonBlock';
 import SkeletonRows from '../../../components/SkeletonRows';
 import { useIsNarrow } from '../../../hooks/useIsNarrow';
+import { useIsShort } from '../../../hooks/useIsShort';
 import NextVisitPlaceholder from './NextVisitPlaceholder';
 
 export default function HomeSkeleton() {
   const isNarrow = useIsNarrow();
+  const isShort = useIsShort();
 
   return (
     <Skeleton className="gap-3">
@@ -26,8 +28,12 @@ export default function HomeSkeleton() {
           ),
         )}
       </View>
-      <SkeletonBlock className="mt-2 h-6 w-28" />
-      <SkeletonRows rowCount={3} />
+      {!isShort && (
+        <>
+          <SkeletonBlock className="mt-2 h-6 w-28" />
+          <SkeletonRows rowCount={3} />
+        </>
+      )}
     </Skeleton>
   );
 }

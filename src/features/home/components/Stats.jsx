@@ -24,8 +24,13 @@ export default function Stats({ now }) {
   const projections = (summary?.currencies ?? []).map(({ projected, currency }) =>
     formatAmount(projected, currency),
   );
+  const hasStatusText = [assignmentsQuery, summaryQuery].some(
+    (query) => query.data === undefined && (query.isPaused || query.errorUpdateCount > 0),
+  );
   const isStacked =
-    isNarrow || projections.some((text) => text.length > MAX_HALF_WIDTH_AMOUNT_LENGTH);
+    isNarrow ||
+    hasStatusText ||
+    projections.some((text) => text.length > MAX_HALF_WIDTH_AMOUNT_LENGTH);
 
   return (
     <View className={`gap-3 ${isStacked ? 'flex-col' : 'flex-row'}`}>

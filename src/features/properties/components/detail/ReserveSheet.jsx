@@ -6,6 +6,7 @@ import ErrorNotice from '../../../../components/ErrorNotice';
 import Notice from '../../../../components/Notice';
 import Text from '../../../../components/Text';
 import { useIsOnline } from '../../../../hooks/useIsOnline';
+import { useIsShort } from '../../../../hooks/useIsShort';
 import { formatAmount } from '../../../../utils/numberFormat';
 import { useAssignmentQuota } from '../../../assignments/hooks/useAssignmentQuota';
 import { useReserveProperty } from '../../hooks/useReserveProperty';
@@ -15,9 +16,12 @@ import PropertySummary from '../PropertySummary';
 export default function ReserveSheet({ property, isOpen, onClose }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isShort = useIsShort();
   const quota = useAssignmentQuota();
   const reserveMutation = useReserveProperty(property);
   const { estimatedEarnings, currency } = property;
+  const error = property.isTaken ? null : reserveMutation.error;
+  const hasNotice = !isOnline || Boolean(error);
 
   const details = [
     { label: t('properties.reserve.cost'), value: t('properties.reserve.free') },
@@ -55,7 +59,7 @@ export default function ReserveSheet({ property, isOpen, onClose }) {
       onClose={dismissSheet}
     >
       {isOnline ? (
-        <ErrorNotice error={property.isTaken ? null : reserveMutation.error} />
+        <ErrorNotice error={error} />
       ) : (
         <Notice tone="warning" icon="cloud-off-outline" message={t('errors.network_error')} />
       )}
@@ -64,9 +68,11 @@ export default function ReserveSheet({ property, isOpen, onClose }) {
         subtitle={`${formatRoomsAndArea(property)} · ${formatMonthlyRent(property)}`}
       />
       <DetailList items={details} />
-      <Text variant="detail" color="secondary">
-        {t('properties.reserve.explanation')}
-      </Text>
+      {!(isShort && hasNotice) && (
+        <Text variant="detail" color="secondary">
+          {t('properties.reserve.explanation')}
+        </Text>
+      )}
     </ConfirmSheet>
   );
 }

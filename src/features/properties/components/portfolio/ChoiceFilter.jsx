@@ -11,6 +11,8 @@ import { useFilterOptions } from '../../hooks/usePortfolio';
 import FilterActions from './FilterActions';
 import FilterChip from './FilterChip';
 
+const SKELETON_CHIP_WIDTHS = ['w-16', 'w-32', 'w-24', 'w-20', 'w-28'];
+
 /** The chip and sheet that set `filters[filterKey]` to one of the options under `optionsKey`. */
 export default function ChoiceFilter({
   filterKey,
@@ -62,8 +64,10 @@ export default function ChoiceFilter({
           query={optionsQuery}
           errorTitle={t('properties.filters.loadFailed')}
           skeleton={
-            <Skeleton className="">
-              <SkeletonBlock className="h-24" />
+            <Skeleton className="flex-row flex-wrap gap-2 pb-2">
+              {SKELETON_CHIP_WIDTHS.map((widthClassName) => (
+                <SkeletonBlock key={widthClassName} className={`h-target ${widthClassName}`} />
+              ))}
             </Skeleton>
           }
         >
