@@ -5,7 +5,7 @@ import {
   failRequests,
   NEXT_PAGE_URL,
   openTab,
-  scrollPortfolioTo,
+  scrollListTo,
   test,
 } from './support';
 
@@ -70,7 +70,7 @@ test.describe('pagination', () => {
   test('scrolling loads the pages after the first', async ({ openApp }) => {
     const page = await openPortfolio(openApp, buildFlats(42));
 
-    await scrollPortfolioTo(page, page.getByText('Flat 0'));
+    await scrollListTo(page, page.getByText('Flat 0'));
 
     await expect(page.getByLabel('More properties on the way')).toBeHidden();
   });
@@ -80,7 +80,7 @@ test.describe('pagination', () => {
       beforeLoad: (newPage) => failRequests(newPage, NEXT_PAGE_URL),
     });
     const retryButton = page.getByRole('button', { name: 'Retry' });
-    await scrollPortfolioTo(page, retryButton);
+    await scrollListTo(page, retryButton);
     await page.unroute(NEXT_PAGE_URL);
 
     await retryButton.click();

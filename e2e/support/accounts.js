@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import seededLogins from '../../dev/accounts.json';
 import { createApiClient, operations } from './httpClient';
+import { allocateIdentity } from './identities';
 
 // An account is `{ email, password, token, accountId, api }`, plus `agent` once it has registered.
 async function requestToken(path, { email, password }, deviceName) {
@@ -20,18 +19,18 @@ export function signInSeededAccount(name) {
 }
 
 /** Creates an account that has not registered as an agent. */
-export function createAccount() {
-  const email = `agent-${randomUUID().slice(0, 8)}@doorfolio.example`;
+export function createAccount(email = allocateIdentity().email) {
   return requestToken('/auth/accounts', { email, password: 'e2e-test-password' });
 }
 
 /** Creates an `applied` agent. The city is unique, so no other test changes their Portfolio. */
 export async function createApplicant(fields) {
-  const account = await createAccount();
+  const { email, city } = allocateIdentity();
+  const account = await createAccount(email);
   const agent = await account.api.post('/agents', {
     fullName: 'Laura Niemi',
     phone: '+358401234567',
-    city: `City ${randomUUID().slice(0, 8)}`,
+    city,
     experienceYears: 5,
     consent: true,
     ...fields,

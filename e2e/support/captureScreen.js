@@ -4,27 +4,13 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+import { emulatePhone, REGULAR_PHONE, SMALL_PHONE } from './phoneEmulation';
+import { waitUntilToastHidden } from './toasts';
+
 const SHEET_DIRECTORY = path.join(__dirname, '../../build/screenshots');
 const VARIANT_DIRECTORY = path.join(SHEET_DIRECTORY, 'variants');
 const COLOR_SCHEMES = ['light', 'dark'];
-const REGULAR_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
-const SMALL_PHONE = { width: 320, height: 568, insets: { top: 20, bottom: 0 } };
 const MAX_SCREENSHOT_ATTEMPTS = 6;
-
-async function emulatePhone(page, cdpSession, { width, height, insets }, colorScheme) {
-  await page.emulateMedia({ colorScheme });
-  // Chromium drops the media query's change event if a render reads the query before the next
-  // frame, and a resize causes such a render.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets });
-  await page.setViewportSize({ width, height });
-}
-
-/** Call this before the app loads: a toast keeps the offset that it had when it appeared. */
-export async function emulateSafeArea(page) {
-  const cdpSession = await page.context().newCDPSession(page);
-  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', { insets: REGULAR_PHONE.insets });
-}
 
 /** Returns the first image that repeats, or the last one if the screen never stops changing. */
 async function takeStableScreenshot(page) {
@@ -35,6 +21,17 @@ async function takeStableScreenshot(page) {
     previousImage = image;
   }
   return previousImage;
+}
+
+/** A resize moves the content over several frames, so this scrolls until an image has `subject`. */
+async function takeScreenshotOfSubject(page, subject) {
+  let image;
+  await expect(async () => {
+    await subject.scrollIntoViewIfNeeded();
+    image = await takeStableScreenshot(page);
+    await expect(subject).toBeInViewport({ ratio: 0.95, timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+  return image;
 }
 
 async function findSeriousViolations(page) {
@@ -71,8 +68,13 @@ async function writeSheet(browser, name, variants) {
 /**
  * Captures the current screen in light and dark on a regular and a small phone, side by side in
  * build/screenshots/<name>.png. A serious axe violation fails the test without stopping it.
+ * `subject` is a locator to scroll into view after each resize. Unless `hasToast` is set, the
+ * capture waits until no toast shows. `beforeVariant()` runs before each of the four images.
  */
-export async function captureScreen(page, name) {
+export async function captureScreen(page, name, { subject, hasToast = false, beforeVariant } = {}) {
+  if (subject) await expect(subject).toBeVisible();
+  if (!hasToast) await waitUntilToastHidden(page);
+
   const cdpSession = await page.context().newCDPSession(page);
   const variants = [];
   mkdirSync(VARIANT_DIRECTORY, { recursive: true });
@@ -81,15 +83,16 @@ export async function captureScreen(page, name) {
     for (const colorScheme of COLOR_SCHEMES) {
       const variantName = `${name}-${phone.width}-${colorScheme}`;
       await emulatePhone(page, cdpSession, phone, colorScheme);
-      const image = await takeStableScreenshot(page);
+      await beforeVariant?.();
+      const image = subject
+        ? await takeScreenshotOfSubject(page, subject)
+        : await takeStableScreenshot(page);
       writeFileSync(path.join(VARIANT_DIRECTORY, `${variantName}.png`), image);
       variants.push({ image, phone });
 
-      if (phone === REGULAR_PHONE) {
-        expect
-          .soft(await findSeriousViolations(page), `axe violations in ${variantName}`)
-          .toEqual([]);
-      }
+      expect
+        .soft(await findSeriousViolations(page), `axe violations in ${variantName}`)
+        .toEqual([]);
     }
   }
 

@@ -1,8 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { storageKeys } from '../../src/config/storageKeys';
-import { emulateSafeArea } from './captureScreen';
 import { configureNetwork } from './network';
+import { preparePhoneEmulation } from './phoneEmulation';
 
 function createSignedInStorageState({ token, accountId }) {
   const localStorage = [
@@ -35,7 +35,7 @@ export const test = baseTest.extend({
       }, process.env.E2E_API_URL);
 
       const page = await context.newPage();
-      if (hasSafeArea) await emulateSafeArea(page);
+      if (hasSafeArea) await preparePhoneEmulation(page);
       await beforeLoad?.(page);
       await page.goto(process.env.E2E_PREVIEW_URL);
       return page;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createWriteStream, mkdirSync, rmSync } from 'node:fs';
+import { createWriteStream, mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
 import express from 'express';
@@ -76,9 +76,12 @@ export default async function startTestEnvironment() {
     const ports = await findFreePorts();
     cleanup.use(express().use(express.static(previewDirectory)).listen(ports.preview, '127.0.0.1'));
     const { operationsKey } = await startBackend(ports, cleanup);
+    const identityDirectory = mkdtempSync(path.join(OUTPUT_DIRECTORY, 'identities-'));
+    cleanup.defer(() => rmSync(identityDirectory, { recursive: true, force: true }));
 
     Object.assign(process.env, {
       E2E_API_URL: getLoopbackUrl(ports.api),
+      E2E_IDENTITY_DIRECTORY: identityDirectory,
       E2E_LOCK_SIMULATOR_URL: getLoopbackUrl(ports.lockSimulator),
       E2E_MAIL_SINK_URL: getLoopbackUrl(ports.mailSink),
       E2E_OPERATIONS_KEY: operationsKey,

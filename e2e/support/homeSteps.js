@@ -10,8 +10,8 @@ export function getNextVisitCard(page) {
 }
 
 /** Books `prospectName` offline at a time that another phone takes, reconnects and opens Home. */
-export async function openHomeWithFailedWrite(openApp, prospectName) {
-  const { partner, property } = await createPartnerWithProperty();
+export async function openHomeWithFailedWrite(openApp, prospectName, propertyFields) {
+  const { partner, property } = await createPartnerWithProperty(propertyFields);
   const page = await openApp(partner);
   await expect(page.getByRole('heading', { name: 'Your first steps' })).toBeVisible();
   await openAgenda(page);

@@ -14,8 +14,12 @@ export async function openProperty(page, tabName, text) {
   await expect(page.getByRole('button', { name: 'Copy address' })).toBeVisible();
 }
 
-/** Scrolls the Portfolio down until `locator` is in view. The list mounts only nearby cards. */
-export async function scrollPortfolioTo(page, locator) {
+export async function waitForMap(page) {
+  await expect(page.getByLabel('Loading the map')).toHaveCount(0, { timeout: 60_000 });
+}
+
+/** Scrolls a list down until `locator` is in view. A list mounts only nearby rows. */
+export async function scrollListTo(page, locator) {
   await page.mouse.move(200, 400);
   await expect(async () => {
     await page.mouse.wheel(0, 4000);
