@@ -5,9 +5,11 @@ import {
   advanceClock,
   captureScreen,
   clickButton,
+  clickExactButton,
   clickSheetButton,
   confirmLease,
   createPartnerWithVisit,
+  disableToastTimeout,
   expect,
   failRequests,
   getCodeDigits,
@@ -19,27 +21,55 @@ import {
   test,
 } from '../support';
 
+const TOAST_TIMEOUT_MS = 4000;
+
 async function captureState(page, name, expectedText) {
   await expect(page.getByText(expectedText).last()).toBeVisible();
   await captureScreen(page, `access-code-${name}`);
 }
 
-test('Access Code from issue to expiry', async ({ openApp }) => {
+test('Access Code and a failed refresh', async ({ openApp }) => {
   const { partner, property, visit } = await createPartnerWithVisit({
     property: { lockName: 'Apartment door, A 7' },
   });
   await lockSimulator.setBehavior(property.lockId, { nextCode: '482913' });
-  const page = await openApp(partner, ADJUSTABLE_CLOCK);
+  const page = await openApp(partner);
   await openAccessCode(page, visit);
   await captureState(page, 'valid', '482 913');
 
   await lockSimulator.setBehavior(property.lockId, { mode: 'fail' });
   await clickButton(page, 'Refresh');
   await captureState(page, 'refresh-failed', "Your code wasn't replaced.");
+});
 
+test('Access Code while offline, until it expires', async ({ openApp }) => {
+  const { partner, visit } = await createPartnerWithVisit();
+  const page = await openApp(partner, ADJUSTABLE_CLOCK);
+  await openAccessCode(page, visit);
+  await expect(getCodeDigits(page)).toBeVisible();
   await goOffline(page);
-  await advanceClock(page, 56);
+  await captureState(page, 'valid-offline', "The lock doesn't need your signal.");
+
+  await advanceClock(page, 42);
+  await captureState(page, 'valid-after-visit', 'The visit is over.');
+
+  await advanceClock(page, 14);
   await captureState(page, 'expired', 'This code has expired');
+});
+
+test('Access Code after copying', async ({ openApp }) => {
+  const { partner, visit } = await createPartnerWithVisit();
+  const page = await openApp(partner);
+  await openAccessCode(page, visit);
+  await disableToastTimeout(page, TOAST_TIMEOUT_MS);
+  await clickExactButton(page, 'Copy');
+  await expect(page.getByRole('alert').getByText('Code copied')).toBeVisible();
+
+  // A toast keeps the safe-area offset that it appeared with, so each phone shows it again.
+  await captureScreen(page, 'access-code-copied', {
+    hasToast: true,
+    beforeVariant: () => clickExactButton(page, 'Copy'),
+  });
 });
 
 test('Access Code with long names, until it is revoked', async ({ openApp }) => {

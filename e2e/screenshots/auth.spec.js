@@ -1,4 +1,12 @@
-import { captureScreen, clickButton, expect, fillFields, goOffline, test } from '../support';
+import {
+  captureScreen,
+  clickButton,
+  createAccount,
+  expect,
+  fillFields,
+  goOffline,
+  test,
+} from '../support';
 
 async function openSignIn(openApp) {
   const page = await openApp();
@@ -18,6 +26,15 @@ test('Welcome', async ({ openApp }) => {
   await expect(page.getByRole('button', { name: 'Become a partner' })).toBeVisible();
 
   await captureScreen(page, 'welcome');
+});
+
+test('Welcome after a 401', async ({ openApp }) => {
+  const account = await createAccount();
+  await account.api.delete('/auth/session');
+  const page = await openApp(account);
+  await expect(page.getByText('You were signed out.')).toBeVisible();
+
+  await captureScreen(page, 'welcome-signed-out');
 });
 
 test('Sign-in', async ({ openApp }) => {
@@ -57,6 +74,11 @@ test('Create account', async ({ openApp }) => {
   await expect(page.getByText('1. Apply')).toBeVisible();
   await captureScreen(page, 'create-account');
 
+  await clickButton(page, 'Create account');
+  await captureScreen(page, 'create-account-validation', {
+    subject: page.getByText('Enter your email address.'),
+  });
+
   await fillFields(page, { Email: 'partner@doorfolio.example', Password: 'a-long-password' });
   await clickButton(page, 'Create account');
   await expect(page.getByText('This email already has an account.')).toBeVisible();
@@ -71,8 +93,21 @@ test('Forgot password', async ({ openApp }) => {
   await captureScreen(page, 'forgot-password');
 
   await clickButton(page, 'Send code');
+  await expect(page.getByText('Check your email')).toBeVisible();
+  await captureScreen(page, 'reset-password');
+
   await fillFields(page, { '6-digit code': '123456', 'New password': 'a-long-password' });
   await clickButton(page, 'Save and sign in');
   await expect(page.getByText('That code is wrong or has expired.')).toBeVisible();
   await captureScreen(page, 'reset-password-refused');
+});
+
+test('Forgot password with an invalid email', async ({ openApp }) => {
+  const page = await openSignIn(openApp);
+  await clickButton(page, 'Forgot password?');
+  await fillFields(page, { Email: 'laura.niemi@doorfolio' });
+  await clickButton(page, 'Send code');
+  await expect(page.getByText('Enter an email address like')).toBeVisible();
+
+  await captureScreen(page, 'forgot-password-validation');
 });

@@ -1,8 +1,11 @@
+import { subDays } from 'date-fns';
+
 import {
   captureScreen,
   createLease,
   createPartner,
   createPartnerWithProperty,
+  createPartnerWithVisit,
   createVisit,
   expect,
   failRequests,
@@ -14,7 +17,9 @@ import {
   scrollToHeading,
   signInSeededAccount,
   test,
+  waitUntilStored,
 } from '../support';
+import { LONG_ADDRESS, LONG_AGENT_NAME, SAMPLE_PROPERTY, VISITS_URL } from './samples';
 
 test('Home', async ({ openApp }) => {
   const page = await openApp(await signInSeededAccount('partner'));
@@ -53,7 +58,8 @@ test('Home without visits', async ({ openApp }) => {
 
 test('Home with long text and two currencies', async ({ openApp }) => {
   const { partner, property } = await createPartnerWithProperty({
-    addressLine: 'Pohjoinen Hesperiankatu 37 B 112, courtyard building',
+    ...SAMPLE_PROPERTY,
+    addressLine: LONG_ADDRESS,
   });
   await createVisit(partner, property, {
     prospectName: 'Maximiliana Alexandra von Hohenberg-Lindqvist',
@@ -67,14 +73,14 @@ test('Home with long text and two currencies', async ({ openApp }) => {
 });
 
 test('Home with a failed write', async ({ openApp }) => {
-  const page = await openHomeWithFailedWrite(openApp, 'Leo Salmi');
+  const page = await openHomeWithFailedWrite(openApp, 'Leo Salmi', SAMPLE_PROPERTY);
 
   await captureScreen(page, 'home-failed-write');
 });
 
 test('Home while loading', async ({ openApp }) => {
   const page = await openApp(await createPartner(), {
-    beforeLoad: (newPage) => pauseRequests(newPage, '**/visits?*'),
+    beforeLoad: (newPage) => pauseRequests(newPage, VISITS_URL),
   });
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 
@@ -84,11 +90,53 @@ test('Home while loading', async ({ openApp }) => {
 test('Home with failed requests', async ({ openApp }) => {
   const page = await openApp(await signInSeededAccount('partner'), {
     async beforeLoad(newPage) {
-      await failRequests(newPage, '**/visits?*');
+      await failRequests(newPage, VISITS_URL);
       await failRequests(newPage, '**/payout-summary');
     },
   });
   await expect(page.getByText("We couldn't load your visits")).toBeVisible();
 
   await captureScreen(page, 'home-error');
+});
+
+test('Home during a visit', async ({ openApp }) => {
+  const { partner } = await createPartnerWithVisit({
+    property: SAMPLE_PROPERTY,
+    startsInMinutes: -5,
+    queuedAt: subDays(new Date(), 1),
+  });
+  const page = await openApp(partner);
+  await expect(page.getByText('Current visit')).toBeVisible();
+
+  await captureScreen(page, 'home-current-visit');
+});
+
+test('Home of a partner with a long name', async ({ openApp }) => {
+  const page = await openApp(await createPartner({ fullName: LONG_AGENT_NAME }));
+  await expect(page.getByText('How you get paid')).toBeVisible();
+
+  await captureScreen(page, 'home-long-name');
+});
+
+test('Home after an offline cold start with only the agent stored', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'), {
+    beforeLoad: (newPage) =>
+      pauseRequests(newPage, /\/(assignments|notifications|payout-summary|visits)\b/),
+  });
+  await waitUntilStored(page, 'Aino Korhonen');
+  await goOffline(page);
+  await page.reload();
+  await expect(page.getByText('Needs a connection')).toHaveCount(2);
+
+  await captureScreen(page, 'home-no-connection');
+});
+
+test('Home when notifications fail to load', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'), {
+    beforeLoad: (newPage) => failRequests(newPage, '**/notifications'),
+  });
+
+  await captureScreen(page, 'home-notifications-error', {
+    subject: page.getByRole('button', { name: 'Retry' }),
+  });
 });

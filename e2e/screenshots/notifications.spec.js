@@ -2,32 +2,28 @@ import { storageKeys } from '../../src/config/storageKeys';
 import {
   ADJUSTABLE_CLOCK,
   advanceClock,
+  captureRequestStates,
   captureScreen,
   clickButton,
+  createLease,
+  createOutage,
   createPartner,
   createPartnerWithVisit,
+  disableToastTimeout,
   expect,
-  failRequests,
   goOffline,
-  pauseRequests,
   signInSeededAccount,
   test,
   waitUntilStored,
 } from '../support';
+import { SAMPLE_PROPERTY } from './samples';
+
+const REMINDER_TOAST_TIMEOUT_MS = 10_000;
 
 async function openNotifications(openApp, account, beforeLoad) {
   const page = await openApp(account, { beforeLoad });
   await clickButton(page, /^Notifications/);
   return page;
-}
-
-// Capturing four variants can take longer than the 10 seconds for which the toast shows.
-function disableReminderToastTimeout(page) {
-  return page.evaluate(() => {
-    const { setTimeout } = window;
-    window.setTimeout = (callback, delayMs, ...args) =>
-      delayMs === 10_000 ? 0 : setTimeout(callback, delayMs, ...args);
-  });
 }
 
 test('Notifications', async ({ openApp }) => {
@@ -39,6 +35,25 @@ test('Notifications', async ({ openApp }) => {
   await captureScreen(page, 'notifications-offline');
 });
 
+test('Notifications with an older page', async ({ openApp }) => {
+  const partner = await createPartner();
+  for (let number = 1; number <= 11; number += 1) {
+    await createLease(partner, {}, { addressLine: `Annankatu ${number}` });
+  }
+  const page = await openNotifications(openApp, partner);
+
+  await captureScreen(page, 'notifications-older', {
+    subject: page.getByRole('button', { name: 'Show older' }),
+  });
+});
+
+test('Notifications when empty', async ({ openApp }) => {
+  const page = await openNotifications(openApp, await createPartner());
+  await expect(page.getByText('No notifications yet')).toBeVisible();
+
+  await captureScreen(page, 'notifications-empty');
+});
+
 test('Notifications when empty, with permission denied', async ({ openApp }) => {
   const page = await openNotifications(openApp, await createPartner(), (newPage) =>
     newPage.addInitScript(
@@ -48,7 +63,7 @@ test('Notifications when empty, with permission denied', async ({ openApp }) => 
   );
   await expect(page.getByText('Notifications are off on this phone')).toBeVisible();
 
-  await captureScreen(page, 'notifications-empty');
+  await captureScreen(page, 'notifications-permission-denied');
 });
 
 test('Notifications without exact alarms', async ({ openApp }) => {
@@ -63,31 +78,23 @@ test('Notifications without exact alarms', async ({ openApp }) => {
 });
 
 test('A reminder inside the app', async ({ openApp }) => {
-  const { partner } = await createPartnerWithVisit({ startsInMinutes: 60 });
+  const { partner } = await createPartnerWithVisit({
+    property: SAMPLE_PROPERTY,
+    startsInMinutes: 60,
+  });
   const page = await openApp(partner, ADJUSTABLE_CLOCK);
   await waitUntilStored(page, '"presenter":"app"');
   await goOffline(page);
-  await disableReminderToastTimeout(page);
+  await disableToastTimeout(page, REMINDER_TOAST_TIMEOUT_MS);
   await advanceClock(page, 31);
   await expect(page.getByRole('alert').getByText('Get your access code')).toBeVisible();
 
-  await captureScreen(page, 'reminder-toast');
+  await captureScreen(page, 'reminder-toast', { hasToast: true });
 });
 
-test('Notifications while loading', async ({ openApp }) => {
-  const page = await openNotifications(openApp, await createPartner(), (newPage) =>
-    pauseRequests(newPage, '**/notifications'),
-  );
-  await expect(page.getByRole('progressbar')).toBeVisible();
+test('Notifications without data', async ({ openApp }) => {
+  const outage = createOutage('**/notifications');
+  const page = await openNotifications(openApp, await createPartner(), outage.pauseRequests);
 
-  await captureScreen(page, 'notifications-loading');
-});
-
-test('Notifications after an error', async ({ openApp }) => {
-  const page = await openNotifications(openApp, await createPartner(), (newPage) =>
-    failRequests(newPage, '**/notifications'),
-  );
-  await expect(page.getByRole('heading', { name: "We couldn't load this" })).toBeVisible();
-
-  await captureScreen(page, 'notifications-error');
+  await captureRequestStates(page, 'notifications', outage);
 });

@@ -1,14 +1,14 @@
 import {
+  captureRequestStates,
   captureScreen,
   clickExactButton,
+  createOutage,
   createPartner,
   expect,
-  failRequests,
   goOffline,
   NEXT_PAGE_URL,
   openTab,
-  pauseRequests,
-  scrollPortfolioTo,
+  scrollListTo,
   signInSeededAccount,
   test,
 } from '../support';
@@ -71,29 +71,30 @@ test('Portfolio of a city without properties', async ({ openApp }) => {
   await captureScreen(page, 'portfolio-empty');
 });
 
-test('Portfolio while loading', async ({ openApp }) => {
-  const page = await openPortfolio(openApp, {
-    beforeLoad: (newPage) => pauseRequests(newPage, PORTFOLIO_URL),
-  });
+test('Portfolio without data', async ({ openApp }) => {
+  const outage = createOutage(PORTFOLIO_URL);
+  const page = await openPortfolio(openApp, { beforeLoad: outage.pauseRequests });
 
-  await captureScreen(page, 'portfolio-loading');
+  await captureRequestStates(page, 'portfolio', outage);
 });
 
-test('Portfolio after a failed request', async ({ openApp }) => {
-  const page = await openPortfolio(openApp, {
-    beforeLoad: (newPage) => failRequests(newPage, PORTFOLIO_URL),
-  });
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+test('A filter without its choices', async ({ openApp }) => {
+  const outage = createOutage('**/properties/filter-options');
+  const page = await openPortfolio(openApp, { beforeLoad: outage.pauseRequests });
+  await clickExactButton(page, 'District');
 
-  await captureScreen(page, 'portfolio-error');
+  await captureRequestStates(page, 'portfolio-filter', outage);
 });
 
-test('Portfolio after a failed next page', async ({ openApp }) => {
-  const page = await openPortfolio(openApp, {
-    beforeLoad: (newPage) => failRequests(newPage, NEXT_PAGE_URL),
-  });
-  await scrollPortfolioTo(page, page.getByRole('button', { name: 'Retry' }));
-  await page.mouse.wheel(0, 400);
+test('Portfolio without its next page', async ({ openApp }) => {
+  const outage = createOutage(NEXT_PAGE_URL);
+  const page = await openPortfolio(openApp, { beforeLoad: outage.pauseRequests });
+  const spinner = page.getByLabel('More properties on the way');
+  await scrollListTo(page, spinner);
+  await captureScreen(page, 'portfolio-next-page-loading', { subject: spinner });
 
-  await captureScreen(page, 'portfolio-next-page-error');
+  outage.failRequests();
+  await captureScreen(page, 'portfolio-next-page-error', {
+    subject: page.getByRole('button', { name: 'Retry' }),
+  });
 });

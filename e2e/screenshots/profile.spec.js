@@ -1,44 +1,24 @@
 import {
+  captureRequestStates,
   captureScreen,
   clickButton,
   clickSheetButton,
   createAccount,
   createApplicant,
+  createOutage,
   createPartner,
   createProperty,
-  createSession,
   createVisit,
   expect,
-  failRequests,
   fillFields,
   goOffline,
   openProfile,
   openTab,
-  pauseRequests,
   reserveProperty,
   signInSeededAccount,
   test,
 } from '../support';
-
-const LONG_NAME = 'Maria-Alexandra Vanhanen-Lindqvist von Hertzen';
-const AGENT_AND_SESSIONS_URL = /\/agents\/me$|\/auth\/sessions\?/;
-const REQUEST_STATES = [
-  {
-    stateName: 'loading',
-    interruptRequests: (page) => pauseRequests(page, AGENT_AND_SESSIONS_URL),
-    getIndicator: (page) => page.getByRole('progressbar', { name: 'Loading' }),
-  },
-  {
-    stateName: 'error',
-    interruptRequests: (page) => failRequests(page, AGENT_AND_SESSIONS_URL),
-    getIndicator: (page) => page.getByRole('button', { name: 'Retry' }),
-  },
-  {
-    stateName: 'offline',
-    interruptRequests: goOffline,
-    getIndicator: (page) => page.getByText('Connect to the internet to continue.'),
-  },
-];
+import { LONG_AGENT_NAME } from './samples';
 
 test('Profile', async ({ openApp }) => {
   const page = await openApp(await signInSeededAccount('partner'));
@@ -90,28 +70,24 @@ test('Profile before registration', async ({ openApp }) => {
 });
 
 test('Profile while offline, with a long name', async ({ openApp }) => {
-  const page = await openApp(await createApplicant({ fullName: LONG_NAME, city: 'Helsinki' }));
+  const page = await openApp(
+    await createApplicant({ fullName: LONG_AGENT_NAME, city: 'Helsinki' }),
+  );
   await expect(page.getByText('Call operations')).toBeVisible();
   await goOffline(page);
   await openProfile(page);
   await captureScreen(page, 'profile-offline');
 });
 
-for (const { stateName, interruptRequests, getIndicator } of REQUEST_STATES) {
-  test(`Payout account and Security in the ${stateName} state`, async ({ openApp }) => {
-    const page = await openApp(await createApplicant());
-    await expect(page.getByText('Call operations')).toBeVisible();
-    await interruptRequests(page);
-    await openProfile(page, 'Payout account');
-    await expect(getIndicator(page)).toBeVisible();
-    await captureScreen(page, `payout-account-${stateName}`);
+test('Payout account without data', async ({ openApp }) => {
+  const page = await openApp(await createApplicant());
+  await expect(page.getByText('Call operations')).toBeVisible();
+  const outage = createOutage('**/agents/me');
+  await outage.pauseRequests(page);
+  await openProfile(page, 'Payout account');
 
-    await clickButton(page, 'Back');
-    await clickButton(page, 'Security');
-    await expect(getIndicator(page)).toBeVisible();
-    await captureScreen(page, `security-${stateName}`);
-  });
-}
+  await captureRequestStates(page, 'payout-account', outage);
+});
 
 test('A render error', async ({ openApp }) => {
   const applicant = await createApplicant();
@@ -127,11 +103,16 @@ test('A render error', async ({ openApp }) => {
 });
 
 test('Public contact details', async ({ openApp }) => {
-  const page = await openApp(await createApplicant({ fullName: LONG_NAME }));
+  const page = await openApp(await createApplicant({ fullName: LONG_AGENT_NAME }));
   await openProfile(page, 'Public contact details');
   await fillFields(page, { 'Public email': 'maria-alexandra.vanhanen@doorfolio.example' });
-
   await captureScreen(page, 'contact-details');
+
+  await fillFields(page, { Phone: '+358 40', 'Public email': 'maria-alexandra' });
+  await clickButton(page, 'Save');
+  await captureScreen(page, 'contact-details-validation', {
+    subject: page.getByText('Enter an email address like'),
+  });
 });
 
 test('Payout account with a mistyped IBAN', async ({ openApp }) => {
@@ -142,39 +123,4 @@ test('Payout account with a mistyped IBAN', async ({ openApp }) => {
   await expect(page.getByText("This IBAN isn't valid.")).toBeVisible();
 
   await captureScreen(page, 'payout-account-validation');
-});
-
-test('Security', async ({ openApp }) => {
-  const applicant = await createApplicant();
-  await createSession(applicant, 'Galaxy S24 Ultra');
-  const page = await openApp(applicant);
-  await openProfile(page, 'Security');
-  await expect(page.getByText('This phone')).toBeVisible();
-  await captureScreen(page, 'security');
-
-  await clickButton(page, 'Sign out Galaxy');
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreen(page, 'security-sign-out-phone');
-
-  await clickSheetButton(page, 'Not now');
-  await clickButton(page, 'Change password');
-  await fillFields(page, { 'Current password': applicant.password, 'New password': 'short' });
-  await clickButton(page, 'Change password');
-  await expect(page.getByText('Use at least 10 characters.')).toBeVisible();
-  await captureScreen(page, 'change-password-validation');
-});
-
-test('Privacy', async ({ openApp }) => {
-  const applicant = await createApplicant();
-  const page = await openApp(applicant);
-  await openProfile(page, 'Privacy and your data');
-  await captureScreen(page, 'privacy');
-
-  await clickButton(page, 'Delete account');
-  await fillFields(page, { Password: applicant.password });
-  await captureScreen(page, 'delete-account');
-
-  await clickButton(page, 'Delete account');
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScreen(page, 'delete-account-confirmation');
 });

@@ -1,46 +1,32 @@
 import {
+  captureRequestStates,
   captureScreen,
   clickButton,
-  confirmLease,
+  clickSheetButton,
   createAssignments,
+  createOutage,
   createPartner,
+  createPartnerWithProperty,
   createProperty,
-  createVisit,
   expect,
   failRequests,
   goOffline,
   goOnline,
-  MAPPED_LOCATION,
   openProperty,
+  openReserveSheet,
   openTab,
   operations,
   pauseRequests,
   reserveProperty,
+  scrollListTo,
   scrollToHeading,
   signInSeededAccount,
   test,
+  waitForMap,
 } from '../support';
+import { ASSIGNMENTS_URL, LONG_PROPERTY, SAMPLE_PROPERTY } from './samples';
 
-const ASSIGNMENTS_URL = /\/assignments\?/;
-const LONG_TEXTS = {
-  title: 'Exceptionally spacious top-floor family residence with a glazed balcony and sea views',
-  addressLine: 'Pohjoinen Makasiinikatu 128 B, staircase C, apartment 1204',
-  district: 'Kaartinkaupunki and the Southern Harbour Waterfront Quarter',
-  rooms: 12,
-  areaSqm: 312.5,
-  rent: 12850.5,
-  deposit: 38551.5,
-};
-
-async function waitForMap(page) {
-  await expect(page.getByLabel('Loading the map')).toHaveCount(0, { timeout: 60_000 });
-}
-
-async function createReservation(propertyFields) {
-  const partner = await createPartner();
-  const property = await createProperty(partner, { ...MAPPED_LOCATION, ...propertyFields });
-  return { partner, property, assignment: await reserveProperty(partner, property) };
-}
+const PROPERTY_URL = /\/properties\/[\da-f-]{36}$/;
 
 test('Property Detail of an available property', async ({ openApp }) => {
   const page = await openApp(await signInSeededAccount('partner'));
@@ -70,12 +56,23 @@ test('Property Detail of an available property', async ({ openApp }) => {
 
 test('Property Detail with long texts, at the limit and taken', async ({ openApp }) => {
   const partner = await createPartner();
-  await createAssignments(partner, 30);
-  const property = await createProperty(partner, LONG_TEXTS);
+  await createAssignments(partner, 24);
+  for (let number = 1; number <= 6; number += 1) {
+    const fields = {
+      addressLine: `Vaasankatu ${number} B`,
+      photoNames: [`living-room-0${number}.jpg`],
+    };
+    await reserveProperty(partner, await createProperty(partner, fields));
+  }
+  const property = await createProperty(partner, LONG_PROPERTY);
   const page = await openApp(partner);
   await openTab(page, 'Portfolio');
   await expect(page.getByText('You hold 30 of 30')).toBeVisible();
   await captureScreen(page, 'portfolio-long');
+
+  await openTab(page, 'My Properties');
+  await expect(page.getByText('Limit reached')).toBeVisible();
+  await captureScreen(page, 'my-properties-limit');
 
   await openProperty(page, 'Portfolio', property.title);
   await captureScreen(page, 'property-limit');
@@ -85,58 +82,15 @@ test('Property Detail with long texts, at the limit and taken', async ({ openApp
   await captureScreen(page, 'property-taken');
 });
 
-test('My Properties and a property with visits', async ({ openApp }) => {
-  const page = await openApp(await signInSeededAccount('partner'));
-  await openTab(page, 'My Properties');
-  await expect(page.getByRole('heading', { name: 'Visiting' })).toBeVisible();
-  await captureScreen(page, 'my-properties');
-
-  await openProperty(page, 'My Properties', 'upcoming visits');
-  await waitForMap(page);
-  await captureScreen(page, 'property-own');
-
-  await scrollToHeading(page, 'Overview');
-  await captureScreen(page, 'property-own-overview');
-
-  await scrollToHeading(page, 'Visit history');
-  await captureScreen(page, 'property-visit-history');
-});
-
-test('My Properties with a lease, a withdrawal and a later visit', async ({ openApp }) => {
-  const partner = await createPartner();
-  const photoNames = ['living-room-04.jpg'];
-  const leasedProperty = await createProperty(partner, { ...MAPPED_LOCATION, photoNames });
-  await confirmLease(await reserveProperty(partner, leasedProperty));
-  const withdrawnAssignment = await reserveProperty(partner, await createProperty(partner));
-  await operations.patch(`/operations/assignments/${withdrawnAssignment.id}`, { state: 'ended' });
-  const visitedProperty = await createProperty(partner, { ...LONG_TEXTS, photoNames });
-  await reserveProperty(partner, visitedProperty);
-  await createVisit(partner, visitedProperty, { startsInMinutes: 3 * 24 * 60 });
-  const page = await openApp(partner);
-
-  await openProperty(page, 'My Properties', 'Lease ends');
-  await waitForMap(page);
-  await captureScreen(page, 'property-leased');
-  await page.getByRole('button', { name: 'Back' }).click();
-
-  await goOffline(page);
-  await captureScreen(page, 'my-properties-offline');
-
-  await openProperty(page, 'My Properties', 'upcoming visit');
-  await waitForMap(page);
-  await scrollToHeading(page, 'About this home');
-  await captureScreen(page, 'property-outside-map');
-
-  await page.getByRole('button', { name: 'Access Code', exact: true }).click();
-  await captureScreen(page, 'property-code-too-early');
-});
-
 for (const [name, propertyFields] of Object.entries({
   'no-visit': {},
   'no-lock': { lockId: null, lockName: null },
 })) {
   test(`The ${name} sheet of Access Code`, async ({ openApp }) => {
-    const { partner, property } = await createReservation(propertyFields);
+    const { partner, property } = await createPartnerWithProperty({
+      ...SAMPLE_PROPERTY,
+      ...propertyFields,
+    });
     const page = await openApp(partner);
     await openProperty(page, 'My Properties', property.addressLine);
     await clickButton(page, 'Access Code');
@@ -146,77 +100,76 @@ for (const [name, propertyFields] of Object.entries({
   });
 }
 
-test('Property Detail after a withdrawal, with a map error', async ({ openApp }) => {
-  const { partner, property, assignment } = await createReservation();
+test('Property Detail after a withdrawal', async ({ openApp }) => {
+  const { partner, property, assignment } = await createPartnerWithProperty(SAMPLE_PROPERTY);
   await operations.patch(`/operations/assignments/${assignment.id}`, { state: 'ended' });
+  const page = await openApp(partner);
+  await openProperty(page, 'My Properties', property.addressLine);
+  await waitForMap(page);
+
+  await captureScreen(page, 'property-ended');
+});
+
+test('Property Detail after the lease ended', async ({ openApp }) => {
+  const page = await openApp(await signInSeededAccount('partner'));
+  await openTab(page, 'My Properties');
+  await scrollListTo(page, page.getByRole('button', { name: 'Lease ended' }).first());
+  await openProperty(page, 'My Properties', 'Lease ended');
+  await waitForMap(page);
+
+  await captureScreen(page, 'property-lease-ended');
+});
+
+test('Property Detail with a map error', async ({ openApp }) => {
+  const { partner, property } = await createPartnerWithProperty(SAMPLE_PROPERTY);
   const page = await openApp(partner);
   await failRequests(page, /\.pmtiles/);
   await openProperty(page, 'My Properties', property.addressLine);
   await waitForMap(page);
-  await expect(page.getByText("We couldn't show the map.")).toBeVisible();
-  await captureScreen(page, 'property-ended');
 
-  await scrollToHeading(page, 'About this home');
-  await captureScreen(page, 'property-map-error');
+  await captureScreen(page, 'property-map-error', {
+    subject: page.getByRole('button', { name: 'Retry' }),
+  });
 });
 
-test('Property Detail from a notification, while loading and not found', async ({ openApp }) => {
-  const { partner, property, assignment } = await createReservation();
+test('A failed reservation', async ({ openApp }) => {
+  const partner = await createPartner();
+  const property = await createProperty(partner, SAMPLE_PROPERTY);
+  const page = await openApp(partner);
+  await failRequests(page, '**/assignments');
+  await openReserveSheet(page, property);
+  await clickSheetButton(page, 'Confirm reservation');
+  await expect(page.getByText('Something went wrong.')).toBeVisible();
+
+  await captureScreen(page, 'property-reserve-failed');
+});
+
+/** Opens Property Detail from a notification, so that no list has cached the property. */
+async function openUncachedProperty(openApp, routePropertyRequests) {
+  const { partner, assignment } = await createPartnerWithProperty();
   await operations.patch(`/operations/assignments/${assignment.id}`, { state: 'marketing' });
   const page = await openApp(partner, {
     beforeLoad: (newPage) => pauseRequests(newPage, ASSIGNMENTS_URL),
   });
-  const { promise: released, resolve: releaseResponse } = Promise.withResolvers();
-  await page.route(`**/properties/${property.id}`, async (route) => {
-    await released;
-    await route.fulfill({ status: 404, json: { code: 'not_found' } });
-  });
+  await routePropertyRequests(page);
   await clickButton(page, 'Your listing is live');
-  await expect(page.getByRole('heading', { name: 'Property', exact: true })).toBeVisible();
-  await captureScreen(page, 'property-loading');
+  return page;
+}
 
-  releaseResponse();
+test('Property Detail without data', async ({ openApp }) => {
+  const outage = createOutage(PROPERTY_URL);
+  const page = await openUncachedProperty(openApp, outage.pauseRequests);
+
+  await captureRequestStates(page, 'property', outage);
+});
+
+test('Property Detail of an unknown property', async ({ openApp }) => {
+  const page = await openUncachedProperty(openApp, (newPage) =>
+    newPage.route(PROPERTY_URL, (route) =>
+      route.fulfill({ status: 404, json: { code: 'not_found' } }),
+    ),
+  );
   await expect(page.getByText("We couldn't find this property")).toBeVisible();
+
   await captureScreen(page, 'property-not-found');
-});
-
-test('My Properties and Property Detail when visits fail to load', async ({ openApp }) => {
-  const { partner, property } = await createReservation();
-  const page = await openApp(partner, {
-    beforeLoad: (newPage) => failRequests(newPage, /\/visits\?/),
-  });
-  await openTab(page, 'My Properties');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'my-properties-visits-error');
-
-  await openProperty(page, 'My Properties', property.addressLine);
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await captureScreen(page, 'property-visits-error');
-});
-
-test('My Properties of a new partner', async ({ openApp }) => {
-  const page = await openApp(await signInSeededAccount('new-partner'));
-  await openTab(page, 'My Properties');
-  await expect(page.getByText('No properties yet')).toBeVisible();
-
-  await captureScreen(page, 'my-properties-empty');
-});
-
-test('My Properties while loading', async ({ openApp }) => {
-  const page = await openApp(await signInSeededAccount('partner'), {
-    beforeLoad: (newPage) => pauseRequests(newPage, ASSIGNMENTS_URL),
-  });
-  await openTab(page, 'My Properties');
-
-  await captureScreen(page, 'my-properties-loading');
-});
-
-test('My Properties after a failed request', async ({ openApp }) => {
-  const page = await openApp(await signInSeededAccount('partner'), {
-    beforeLoad: (newPage) => failRequests(newPage, ASSIGNMENTS_URL),
-  });
-  await openTab(page, 'My Properties');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-
-  await captureScreen(page, 'my-properties-error');
 });
