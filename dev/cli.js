@@ -12,7 +12,12 @@ import {
 } from './backend/environment.js';
 import { defineBackendServices, runDatabaseCommand } from './backend/processes.js';
 import { defineExpoServices, getExpoGoUrl } from './expo.js';
-import { BUILD_DIRECTORY, getServerExecutablePath, ROOT_DIRECTORY } from './paths.js';
+import {
+  BUILD_DIRECTORY,
+  getServerExecutablePath,
+  ROOT_DIRECTORY,
+  SERVER_DIRECTORY,
+} from './paths.js';
 import { checkPortsAreFree, ports } from './ports.js';
 import { startServices } from './services.js';
 
@@ -105,7 +110,7 @@ async function resetDatabase() {
 
 async function runOperationsCli(args) {
   // The process inherits the terminal, because delete-account reads a confirmation from stdin.
-  const options = { env, stdio: 'inherit', reject: false };
+  const options = { cwd: SERVER_DIRECTORY, env, stdio: 'inherit', reject: false };
   const { exitCode = 1 } = await execa(getServerExecutablePath('doorfolio'), args, options);
   process.exitCode = exitCode;
 }

@@ -6,7 +6,10 @@ export const BUILD_DIRECTORY = path.join(ROOT_DIRECTORY, 'build');
 export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview');
 export const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
 
-/** Returns the path of the executable `name` in the server's virtual environment. */
+/**
+ * Returns the path of the executable `name` in the server's virtual environment. Run it with
+ * `cwd: SERVER_DIRECTORY`, because `poetry -C server install` writes relative shebangs.
+ */
 export function getServerExecutablePath(name) {
   const executablePath = path.join(SERVER_DIRECTORY, '.venv/bin', name);
   if (!existsSync(executablePath)) {
