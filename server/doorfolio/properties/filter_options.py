@@ -9,7 +9,10 @@ from doorfolio.models.property import IS_AVAILABLE, Property
 from doorfolio.properties.schemas import PropertyFilterOptions
 
 IS_IN_PORTFOLIO = and_(IS_AVAILABLE, Property.city_key == bindparam("city_key"))
-DISTRICTS = select_first_row_per_key(select(Property.district_key, Property.district).where(IS_IN_PORTFOLIO))
+# A district with several spellings takes that of its oldest listing.
+DISTRICTS = select_first_row_per_key(
+    select(Property.district_key, Property.district).where(IS_IN_PORTFOLIO), Property.published_at
+)
 ROOMS = select_first_row_per_key(select(Property.rooms).where(IS_IN_PORTFOLIO))
 HAS_ONE_CURRENCY = func.min(Property.currency) == func.max(Property.currency)
 
