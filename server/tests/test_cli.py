@@ -1,4 +1,5 @@
 import json
+import os
 from decimal import Decimal
 
 from doorfolio.models.operations import ApiKey, AuditLogEntry
@@ -11,7 +12,8 @@ from tests.support.cli import run_cli
 
 
 async def test_created_api_key_opens_operations_routes(client, database_url):
-    result = run_cli("create-api-key", "back-office", env={"DATABASE_URL": database_url})
+    libpq_variables = {name: value for name, value in os.environ.items() if name.startswith("PG")}
+    result = run_cli("create-api-key", "back-office", env=libpq_variables | {"DATABASE_URL": database_url})
 
     response = await client.get(
         "/operations/agents", headers=build_auth_headers(result.stdout.splitlines()[-1])
